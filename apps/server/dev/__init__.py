@@ -1,0 +1,1 @@
+"""Development tooling. The release runs without this package."""

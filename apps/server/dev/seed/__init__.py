@@ -1,0 +1,23 @@
+"""The demo workspace. Each module seeds one domain through its services, dated from today."""
+
+from sqlalchemy import select
+
+from dev.seed.partners import seed_partners
+from dev.seed.people import TEST_LOGINS, seed_people
+from dev.seed.projects import seed_projects
+from dev.seed.tasks import seed_tasks
+from liaise.accounts.models import User
+from liaise.core.database import create_engine, create_session_factory
+from liaise.core.settings import Settings
+
+
+async def seed_database(settings: Settings) -> None:
+    """Create the demo workspace, unless its owner's account exists."""
+    engine = create_engine(settings.database_url)
+    async with create_session_factory(engine).begin() as session:
+        if not await session.scalar(select(User.id).where(User.email == TEST_LOGINS["owner"])):
+            people = await seed_people(session)
+            partner_ids = await seed_partners(session, people)
+            projects = await seed_projects(session, people, partner_ids)
+            await seed_tasks(session, people, projects)
+    await engine.dispose()

@@ -1,0 +1,3 @@
+from liaise.cli import cli
+
+cli()

@@ -1,0 +1,38 @@
+"""Which people of a workspace the principal may know about."""
+
+from sqlalchemy import Select, or_, select
+from sqlalchemy.orm import aliased
+
+from liaise.access.principal import Principal
+from liaise.channels.models import Channel, ChannelMember
+from liaise.workspaces.models import Membership, MembershipStatus
+
+OwnChannelMember = aliased(ChannelMember)
+
+
+def select_readable_people(principal: Principal) -> Select[Membership]:
+    """Staff read everyone, past and present. A guest reads those who share a channel with them.
+
+    A project's channel mirrors its roster, so sharing a project implies sharing a channel.
+    """
+    statement = select(Membership).where(Membership.workspace_id == principal.workspace_id)
+    if principal.is_staff:
+        return statement
+    peer_ids = (
+        select(ChannelMember.user_id)
+        .join(OwnChannelMember, OwnChannelMember.channel_id == ChannelMember.channel_id)
+        .join(Channel, Channel.id == ChannelMember.channel_id)
+        .where(
+            OwnChannelMember.user_id == principal.user_id,
+            Channel.workspace_id == principal.workspace_id,
+        )
+        .correlate(None)
+    )
+    return statement.where(
+        or_(Membership.user_id == principal.user_id, Membership.user_id.in_(peer_ids))
+    )
+
+
+def select_readable_members(principal: Principal) -> Select[Membership]:
+    """The readable people who belong to the workspace now."""
+    return select_readable_people(principal).where(Membership.status == MembershipStatus.ACTIVE)

@@ -1,0 +1,88 @@
+"""Reads the people of a workspace, as far as the principal may know them."""
+
+from collections.abc import Iterable, Sequence
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, func, null
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from liaise.access.partners import select_readable_contacts
+from liaise.access.people import select_readable_members, select_readable_people
+from liaise.access.principal import Principal
+from liaise.accounts.models import User
+from liaise.core.errors import InvalidFieldError
+from liaise.core.pagination import Page, fetch_page
+from liaise.core.text_search import match_text
+from liaise.partners.models import Partner, PartnerContact
+from liaise.people.schemas import MemberQuery, MemberResponse, Person
+from liaise.workspaces.models import Membership
+
+
+def select_person_columns(memberships: Select[Membership]) -> Select[*tuple[Any, ...]]:
+    """Narrow a statement on Membership to the fields of `Person`."""
+    return memberships.with_only_columns(
+        Membership.user_id, User.display_name, User.avatar_url, Membership.role
+    ).join_from(Membership, User, User.id == Membership.user_id)
+
+
+async def load_people(
+    session: AsyncSession, principal: Principal, user_ids: Iterable[UUID | None]
+) -> dict[UUID | None, Person]:
+    """Return the readable people among `user_ids`, by id, in one query."""
+    distinct_ids = {user_id for user_id in user_ids if user_id is not None}
+    if not distinct_ids:
+        return {}
+    readable = select_readable_people(principal).where(Membership.user_id.in_(distinct_ids))
+    rows = await session.execute(select_person_columns(readable))
+    return {row.user_id: Person.model_validate(row) for row in rows}
+
+
+async def get_referenced_members(
+    session: AsyncSession, principal: Principal, user_ids: Sequence[UUID], field_name: str
+) -> Sequence[Membership]:
+    """Fetch the members that body field `field_name` names, or answer 422.
+
+    The share lock makes a concurrent removal or role change wait for this transaction.
+    """
+    statement = select_readable_members(principal).where(Membership.user_id.in_(user_ids))
+    members = (await session.scalars(statement.with_for_update(of=Membership, read=True))).all()
+    if unknown_ids := set(user_ids) - {member.user_id for member in members}:
+        reason = f"member with userId={min(unknown_ids)} was not found."
+        raise InvalidFieldError(field_name, "not_found", reason)
+    return members
+
+
+def select_member_columns(
+    principal: Principal, memberships: Select[Membership]
+) -> Select[*tuple[Any, ...]]:
+    """Narrow a statement on Membership to the fields of `MemberResponse`."""
+    partner_names = (
+        select_readable_contacts(principal)
+        .join(Partner, Partner.id == PartnerContact.partner_id)
+        .with_only_columns(Partner.name)
+        .where(PartnerContact.user_id == Membership.user_id)
+        .order_by(Partner.name)
+        .scalar_subquery()
+    )
+    return select_person_columns(memberships).add_columns(
+        (User.email if principal.is_staff else null()).label("email"),
+        func.array(partner_names).label("partner_names"),
+    )
+
+
+async def fetch_member_page(
+    session: AsyncSession, principal: Principal, memberships: Select[Membership], query: MemberQuery
+) -> Page[MemberResponse]:
+    statement = select_member_columns(principal, memberships)
+    if query.query:
+        statement = statement.where(match_text(User.display_name, query.query))
+    rows, next_cursor = await fetch_page(session, statement, [User.display_name, User.id], query)
+    items = [MemberResponse.model_validate(row) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+async def list_members(
+    session: AsyncSession, principal: Principal, query: MemberQuery
+) -> Page[MemberResponse]:
+    return await fetch_member_page(session, principal, select_readable_members(principal), query)

@@ -1,0 +1,49 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from liaise.core.models import Base, NameColumn, WorkspaceEntity
+
+
+class ProjectType(StrEnum):
+    INTERNAL = "internal"
+    EXTERNAL = "external"
+
+
+class Project(WorkspaceEntity):
+    __tablename__ = "projects"
+    __table_args__ = (Index(None, "workspace_id", "archived", "name", "id"),)
+
+    name: Mapped[NameColumn]
+    description: Mapped[str] = mapped_column(default="")
+    type: Mapped[ProjectType]
+    keywords: Mapped[list[str]] = mapped_column(default=list)
+    custom_group_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("custom_groups.id", ondelete="SET NULL"), index=True
+    )
+    archived: Mapped[bool] = mapped_column(default=False)
+    creator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+
+
+class ProjectPartner(Base):
+    __tablename__ = "project_partners"
+
+    project_id: Mapped[UUID] = mapped_column(
+        ForeignKey("projects.id", ondelete="CASCADE"), primary_key=True
+    )
+    partner_id: Mapped[UUID] = mapped_column(
+        ForeignKey("partners.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+
+
+class ProjectMember(Base):
+    __tablename__ = "project_members"
+
+    project_id: Mapped[UUID] = mapped_column(
+        ForeignKey("projects.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )

@@ -1,0 +1,60 @@
+from datetime import date, datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from liaise.core.models import Visibility, WorkspaceEntity
+
+
+class TaskPriority(StrEnum):
+    LOW = "low"
+    NORMAL = "normal"
+    HIGH = "high"
+
+
+class TaskStatus(StrEnum):
+    """Lists sort by this order."""
+
+    TODO = "todo"
+    IN_PROGRESS = "in_progress"
+    DONE = "done"
+
+
+# Done tasks: latest completion first. Open tasks: earliest due date first, undated ones last.
+SORT_RANK_SQL = (
+    "coalesce("
+    "-extract(epoch FROM completed_at AT TIME ZONE 'UTC') * 1000, "
+    "coalesce(due_date, DATE '9999-12-31') - DATE '1900-01-01')"
+)
+
+
+class Task(WorkspaceEntity):
+    __tablename__ = "tasks"
+    __table_args__ = (
+        CheckConstraint("(status = 'done') = (completed_at IS NOT NULL)", name="completed_at"),
+        # The included columns let PostgreSQL compute both dashboards from these indexes alone.
+        Index(
+            "ix_tasks_project_order",
+            *("project_id", "status", "sort_rank", "created_at", "id"),
+            postgresql_include=["workspace_id", "due_date", "visibility"],
+        ),
+        Index(
+            "ix_tasks_assignee_order",
+            *("workspace_id", "assignee_id", "sort_rank", "created_at", "id"),
+            postgresql_include=["project_id", "status", "due_date", "completed_at", "visibility"],
+        ),
+    )
+
+    project_id: Mapped[UUID] = mapped_column(ForeignKey("projects.id", ondelete="CASCADE"))
+    title: Mapped[str]
+    description: Mapped[str] = mapped_column(default="")
+    assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    creator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    due_date: Mapped[date | None]
+    priority: Mapped[TaskPriority] = mapped_column(default=TaskPriority.NORMAL)
+    status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.TODO)
+    visibility: Mapped[Visibility]
+    completed_at: Mapped[datetime | None]
+    sort_rank: Mapped[int] = mapped_column(BigInteger, Computed(SORT_RANK_SQL, persisted=True))

@@ -1,0 +1,121 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from liaise.access.principal import Principal, require_permission
+from liaise.access.projects import resolve_moved_visibility, resolve_visibility
+from liaise.access.rows import get_row
+from liaise.access.tasks import (
+    can_change_task_status,
+    can_delete_task,
+    can_edit_task,
+    select_readable_tasks,
+)
+from liaise.core.clock import get_current_time
+from liaise.core.models import Visibility, apply_changes
+from liaise.projects.locking import get_writable_project
+from liaise.projects.models import Project
+from liaise.realtime.publisher import EntityChange, create_project_audience, publish_change
+from liaise.tasks.assignment import admit_assignee, reconcile_assignee
+from liaise.tasks.listing import get_task
+from liaise.tasks.models import Task, TaskStatus
+from liaise.tasks.schemas import TaskCreate, TaskResponse, TaskUpdate
+
+STATUS_FIELDS = {"status", "completed_at"}
+PLAIN_FIELDS = {"title", "description", "due_date", "priority"}
+
+
+async def publish_task_change(session: AsyncSession, task: Task) -> None:
+    """Notify those who can read `task` in its current project and visibility."""
+    is_shared = task.visibility is Visibility.SHARED
+    audience = create_project_audience(task.workspace_id, task.project_id, is_shared)
+    change = EntityChange(
+        entity="task", id=task.id, workspace_id=task.workspace_id, project_id=task.project_id
+    )
+    await publish_change(session, audience, change)
+
+
+def set_task_status(task: Task, status: TaskStatus, completed_at: datetime | None) -> None:
+    now = get_current_time()
+    if status is not TaskStatus.DONE:
+        task.completed_at = None
+    elif task.status is not TaskStatus.DONE:
+        task.completed_at = min(completed_at or now, now)
+    task.status = status
+
+
+async def lock_task(
+    session: AsyncSession, principal: Principal, task_id: UUID
+) -> tuple[Task, Project]:
+    task = await get_row(session, select_readable_tasks(principal), task_id)
+    # The project is locked before the task; see projects.locking.
+    project = await get_writable_project(session, principal, task.project_id)
+    task = await get_row(session, select_readable_tasks(principal), task_id, lock=True)
+    if task.project_id != project.id:
+        project = await get_writable_project(session, principal, task.project_id)
+    return task, project
+
+
+async def create_task(
+    session: AsyncSession, principal: Principal, project_id: UUID, body: TaskCreate
+) -> TaskResponse:
+    project = await get_writable_project(session, principal, project_id)
+    visibility = resolve_visibility(principal, project, body.visibility)
+    if body.assignee_id is not None:
+        await admit_assignee(session, principal, project, body.assignee_id, visibility)
+    task = Task(
+        id=body.id,
+        workspace_id=project.workspace_id,
+        project_id=project.id,
+        creator_id=principal.user_id,
+        assignee_id=body.assignee_id,
+        visibility=visibility,
+        **body.model_dump(by_alias=False, include=PLAIN_FIELDS),
+    )
+    set_task_status(task, body.status, body.completed_at)
+    session.add(task)
+    await publish_task_change(session, task)
+    return await get_task(session, principal, task.id)
+
+
+async def update_task(
+    session: AsyncSession, principal: Principal, task_id: UUID, body: TaskUpdate
+) -> None:
+    task, project = await lock_task(session, principal, task_id)
+    changes = body.get_changes()
+    if changes.keys() <= STATUS_FIELDS:
+        is_permitted = can_change_task_status(principal, task)
+    else:
+        is_permitted = can_edit_task(principal, task)
+    require_permission(is_permitted, principal, f"change {sorted(changes)} of this task")
+
+    # Readers from before a move or a change of visibility are notified as well.
+    # PostgreSQL delivers identical notifications of one transaction once.
+    await publish_task_change(session, task)
+    previous_placement = (task.project_id, task.visibility)
+    if changes.get("project_id", project.id) != project.id:
+        project = await get_writable_project(session, principal, body.project_id, "project_id")
+        task.project_id = project.id
+        task.visibility = resolve_moved_visibility(principal)
+    if "visibility" in changes:
+        task.visibility = resolve_visibility(principal, project, body.visibility)
+
+    if changes.get("assignee_id", task.assignee_id) != task.assignee_id:
+        if body.assignee_id is not None:
+            await admit_assignee(session, principal, project, body.assignee_id, task.visibility)
+        task.assignee_id = body.assignee_id
+    elif (task.project_id, task.visibility) != previous_placement:
+        await reconcile_assignee(session, principal, project, task)
+
+    if "status" in changes:
+        set_task_status(task, body.status, body.completed_at)
+    apply_changes(task, {name: changes[name] for name in PLAIN_FIELDS & changes.keys()})
+    await publish_task_change(session, task)
+
+
+async def delete_task(session: AsyncSession, principal: Principal, task_id: UUID) -> None:
+    task, _ = await lock_task(session, principal, task_id)
+    require_permission(can_delete_task(principal, task), principal, "delete this task")
+    await session.delete(task)
+    await publish_task_change(session, task)
