@@ -32,7 +32,13 @@ async def seed_people(session: AsyncSession) -> People:
     workspace = WorkspaceCreate(name="Acme Ops")
     people: People = {}
     for display_name, email, role in ACCOUNTS:
-        user = User(id=uuid4(), email=email, display_name=display_name, password_hash=password_hash)
+        user = User(
+            id=uuid4(),
+            email=email,
+            display_name=display_name,
+            password_hash=password_hash,
+            is_email_confirmed=True,
+        )
         session.add(user)
         await session.flush()
         if role is Role.OWNER:

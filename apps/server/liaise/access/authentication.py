@@ -8,12 +8,12 @@ from uuid import UUID
 import jwt
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import Select, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.accounts.models import AuthSession
 from liaise.core.clock import get_current_time
-from liaise.core.database import RequestSession
+from liaise.core.database import AppSessionFactory, RequestSession
 from liaise.core.errors import UnauthorizedError
 from liaise.core.settings import AppSettings, Settings
 
@@ -79,4 +79,20 @@ async def authenticate_request(
     return await authenticate_token(session, settings, credentials.credentials)
 
 
+async def authenticate_in_own_transaction(
+    session_factory: AppSessionFactory, settings: AppSettings, credentials: BearerCredentials
+) -> Identity:
+    async with session_factory.begin() as session:
+        return await authenticate_request(session, settings, credentials)
+
+
 CurrentIdentity = Annotated[Identity, Depends(authenticate_request)]
+# Holds no connection afterwards: for routes that hash, send mail or open their own transactions.
+DetachedIdentity = Annotated[Identity, Depends(authenticate_in_own_transaction)]
+
+
+def select_readable_auth_sessions(user_id: UUID) -> Select[AuthSession]:
+    return select(AuthSession).where(
+        AuthSession.user_id == user_id,
+        AuthSession.last_used_at >= get_current_time() - AUTH_SESSION_LIFETIME,
+    )

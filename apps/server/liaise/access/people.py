@@ -1,19 +1,22 @@
 """Which people of a workspace the principal may know about."""
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Select, exists, or_, select
 from sqlalchemy.orm import aliased
 
 from liaise.access.principal import Principal
+from liaise.accounts.models import User
 from liaise.channels.models import Channel, ChannelMember
 from liaise.workspaces.models import Membership, MembershipStatus
 
 OwnChannelMember = aliased(ChannelMember)
+DeletedUser = aliased(User)
 
 
 def select_readable_people(principal: Principal) -> Select[Membership]:
     """Staff read everyone, past and present. A guest reads those who share a channel with them.
 
     A project's channel mirrors its roster, so sharing a project implies sharing a channel.
+    A deleted account is anonymous, so everyone reads it.
     """
     statement = select(Membership).where(Membership.workspace_id == principal.workspace_id)
     if principal.is_staff:
@@ -28,8 +31,13 @@ def select_readable_people(principal: Principal) -> Select[Membership]:
         )
         .correlate(None)
     )
+    is_deleted = (
+        exists()
+        .where(DeletedUser.id == Membership.user_id, DeletedUser.deleted_at.is_not(None))
+        .correlate(Membership)
+    )
     return statement.where(
-        or_(Membership.user_id == principal.user_id, Membership.user_id.in_(peer_ids))
+        or_(Membership.user_id == principal.user_id, Membership.user_id.in_(peer_ids), is_deleted)
     )
 
 

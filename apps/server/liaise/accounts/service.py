@@ -4,68 +4,59 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from liaise.access.authentication import encode_token
-from liaise.accounts.models import AuthSession, User
-from liaise.accounts.passwords import hash_password, verify_password
-from liaise.accounts.schemas import (
-    AccountResponse,
-    AccountUpdate,
-    AuthResponse,
-    SignInRequest,
-    SignUpRequest,
-)
-from liaise.core.database import SessionFactory
-from liaise.core.errors import ConflictError, UnauthorizedError
+from liaise.access.authentication import InvalidTokenError
+from liaise.access.workspaces import select_readable_workspaces
+from liaise.accounts.auth_sessions import revoke_auth_sessions
+from liaise.accounts.models import EmailConfirmation, PasswordReset, User
+from liaise.accounts.schemas import AccountResponse, AccountUpdate
+from liaise.core.clock import get_current_time
+from liaise.core.errors import ConflictError
 from liaise.core.models import apply_changes
-from liaise.core.settings import Settings
-from liaise.realtime.publisher import publish_auth_session_revocation
+from liaise.workspaces.memberships import publish_member_change
+
+DELETED_DISPLAY_NAME = "Former member"
 
 
-async def create_auth_session(
-    session: AsyncSession, settings: Settings, user: User
-) -> AuthResponse:
-    auth_session = AuthSession(user_id=user.id)
-    session.add(auth_session)
-    await session.flush()
-    token = encode_token(settings, auth_session.id)
-    return AuthResponse(token=token, user=AccountResponse.model_validate(user))
-
-
-async def sign_up(session: AsyncSession, settings: Settings, body: SignUpRequest) -> AuthResponse:
-    # The session acquires its connection at the first statement, after the hash is computed.
-    password_hash = await hash_password(body.password)
-    user = await session.scalar(
+async def insert_user(
+    session: AsyncSession, email: str, display_name: str, password_hash: str | None
+) -> User:
+    user: User | None = await session.scalar(
         insert(User)
-        .values(email=body.email, password_hash=password_hash, display_name=body.display_name)
+        .values(email=email, password_hash=password_hash, display_name=display_name)
         .on_conflict_do_nothing(index_elements=[User.email])
         .returning(User)
     )
     if user is None:
         raise ConflictError(
-            "email_taken", f"email={body.email} already has an account.", {"email": "email_taken"}
+            "email_taken", f"email={email} already has an account.", {"email": "email_taken"}
         )
-    return await create_auth_session(session, settings, user)
-
-
-async def verify_credentials(session_factory: SessionFactory, body: SignInRequest) -> User:
-    """Return the user that `body` identifies. No connection is held while hashing."""
-    async with session_factory() as session:
-        user = await session.scalar(select(User).where(User.email == body.email))
-    is_match = await verify_password(body.password, user.password_hash if user else None)
-    if user is None or not is_match:
-        raise UnauthorizedError("invalid_credentials", "email and password match no account.")
     return user
 
 
-async def revoke_auth_session(session: AsyncSession, auth_session_id: UUID) -> None:
-    await session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
-    await publish_auth_session_revocation(session, auth_session_id)
+async def get_user(session: AsyncSession, user_id: UUID, lock: bool = False) -> User:
+    """Fetch the caller's row, or answer 401 if a concurrent request has deleted the account."""
+    statement = select(User).where(User.id == user_id, User.deleted_at.is_(None))
+    user = await session.scalar(statement.with_for_update(key_share=True) if lock else statement)
+    if user is None:
+        raise InvalidTokenError
+    return user
 
 
-async def get_account(session: AsyncSession, user_id: UUID) -> AccountResponse:
-    return AccountResponse.model_validate(await session.get_one(User, user_id))
+async def get_account(session: AsyncSession, user_id: UUID, lock: bool = False) -> AccountResponse:
+    return AccountResponse.model_validate(await get_user(session, user_id, lock))
 
 
 async def update_account(session: AsyncSession, user_id: UUID, body: AccountUpdate) -> None:
-    apply_changes(await session.get_one(User, user_id), body.get_changes())
-    await session.flush()
+    apply_changes(await get_user(session, user_id, lock=True), body.get_changes())
+    for workspace in await session.scalars(select_readable_workspaces(user_id)):
+        await publish_member_change(session, workspace.id, user_id)
+
+
+async def anonymize_user(session: AsyncSession, user: User) -> None:
+    await revoke_auth_sessions(session, user.id)
+    for model in (EmailConfirmation, PasswordReset):
+        await session.execute(delete(model).where(model.user_id == user.id))
+    user.email = user.password_hash = user.avatar_url = None
+    user.display_name = DELETED_DISPLAY_NAME
+    user.is_email_confirmed = False
+    user.deleted_at = get_current_time()

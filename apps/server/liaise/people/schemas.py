@@ -1,9 +1,12 @@
+from typing import Literal
 from uuid import UUID
 
-from liaise.core.fields import SearchText
+from liaise.core.fields import Ids, SearchText
 from liaise.core.pagination import PageQuery
-from liaise.core.schemas import ApiModel
+from liaise.core.schemas import ApiModel, RequestModel
 from liaise.workspaces.models import Role
+
+AssignableRole = Literal[Role.MEMBER, Role.GUEST]
 
 
 class Person(ApiModel):
@@ -13,6 +16,8 @@ class Person(ApiModel):
     display_name: str
     avatar_url: str | None
     role: Role
+    is_former_member: bool
+    """True only if the account was deleted. The name and the avatar are then erased."""
 
 
 class MemberResponse(Person):
@@ -25,3 +30,9 @@ class MemberResponse(Person):
 class MemberQuery(PageQuery):
     query: SearchText = ""
     """Matches part of the display name."""
+
+
+class MemberUpdate(RequestModel):
+    role: AssignableRole
+    project_ids: Ids = []
+    """The external projects that a member who becomes a guest joins. They keep nothing else."""

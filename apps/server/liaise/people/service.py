@@ -11,7 +11,7 @@ from liaise.access.partners import select_readable_contacts
 from liaise.access.people import select_readable_members, select_readable_people
 from liaise.access.principal import Principal
 from liaise.accounts.models import User
-from liaise.core.errors import InvalidFieldError
+from liaise.core.errors import InvalidFieldError, NotFoundError
 from liaise.core.pagination import Page, fetch_page
 from liaise.core.text_search import match_text
 from liaise.partners.models import Partner, PartnerContact
@@ -22,7 +22,11 @@ from liaise.workspaces.models import Membership
 def select_person_columns(memberships: Select[Membership]) -> Select[*tuple[Any, ...]]:
     """Narrow a statement on Membership to the fields of `Person`."""
     return memberships.with_only_columns(
-        Membership.user_id, User.display_name, User.avatar_url, Membership.role
+        Membership.user_id,
+        User.display_name,
+        User.avatar_url,
+        Membership.role,
+        User.deleted_at.is_not(None).label("is_former_member"),
     ).join_from(Membership, User, User.id == Membership.user_id)
 
 
@@ -86,3 +90,24 @@ async def list_members(
     session: AsyncSession, principal: Principal, query: MemberQuery
 ) -> Page[MemberResponse]:
     return await fetch_member_page(session, principal, select_readable_members(principal), query)
+
+
+async def get_membership(
+    session: AsyncSession, principal: Principal, user_id: UUID, lock: bool = False
+) -> Membership:
+    """Fetch the membership of the person that a path names, or answer 404."""
+    statement = select_readable_members(principal).where(Membership.user_id == user_id)
+    if lock:
+        statement = statement.with_for_update(of=Membership, key_share=True)
+    membership = await session.scalar(statement)
+    if membership is None:
+        raise NotFoundError(Membership, user_id)
+    return membership
+
+
+async def get_member(session: AsyncSession, principal: Principal, user_id: UUID) -> MemberResponse:
+    member = select_readable_members(principal).where(Membership.user_id == user_id)
+    row = (await session.execute(select_member_columns(principal, member))).first()
+    if row is None:
+        raise NotFoundError(Membership, user_id)
+    return MemberResponse.model_validate(row)

@@ -47,3 +47,27 @@ class ProjectMember(Base):
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
+
+
+class ProjectPartnerRecord(Base):
+    """A partner that is or was in a project, by a link or through a guest."""
+
+    __tablename__ = "project_partner_records"
+
+    project_id: Mapped[UUID] = mapped_column(
+        ForeignKey("projects.id", ondelete="CASCADE"), primary_key=True
+    )
+    # No foreign key, and a copy of the name: the record outlives a deleted partner.
+    partner_id: Mapped[UUID] = mapped_column(primary_key=True)
+    partner_name: Mapped[NameColumn]
+
+
+class ProjectGuestRecord(Base):
+    """A guest who is or was on a project's roster."""
+
+    __tablename__ = "project_guest_records"
+
+    project_id: Mapped[UUID] = mapped_column(
+        ForeignKey("projects.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)

@@ -1,5 +1,6 @@
 """A project's members. Every change is mirrored to the project's channel."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import Select, delete, select
@@ -9,15 +10,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from liaise.access.people import select_readable_members
 from liaise.access.principal import Principal, require_staff_role
 from liaise.access.projects import require_unarchived_project, select_readable_projects
-from liaise.access.rows import get_row
+from liaise.access.rows import get_referenced_rows, get_row
 from liaise.channels.project_channels import (
     add_project_channel_member,
     remove_project_channel_member,
 )
-from liaise.core.errors import InvalidFieldError, NotFoundError
+from liaise.core.errors import InvalidFieldError
 from liaise.core.pagination import Page
 from liaise.people.schemas import MemberQuery, MemberResponse
-from liaise.people.service import fetch_member_page
+from liaise.people.service import fetch_member_page, get_membership
+from liaise.projects.involvement import record_guest
 from liaise.projects.locking import lock_project
 from liaise.projects.models import Project, ProjectMember, ProjectType
 from liaise.realtime.publisher import (
@@ -55,11 +57,14 @@ async def insert_project_member(session: AsyncSession, project: Project, user_id
         .returning(ProjectMember.user_id)
     )
     if inserted_id:
+        await record_guest(session, project, user_id)
         await add_project_channel_member(session, project.id, user_id)
         await publish_project_change(session, project)
 
 
 async def delete_project_member(session: AsyncSession, project: Project, user_id: UUID) -> None:
+    # A guest can have become a partner's contact since joining.
+    await record_guest(session, project, user_id)
     await session.execute(
         delete(ProjectMember).where(
             ProjectMember.project_id == project.id, ProjectMember.user_id == user_id
@@ -70,20 +75,33 @@ async def delete_project_member(session: AsyncSession, project: Project, user_id
     await publish_access_loss(session, project.workspace_id, user_id)
 
 
+def validate_project_role(project: Project, role: Role, field_name: str) -> None:
+    if role is Role.GUEST and project.type is ProjectType.INTERNAL:
+        reason = f"project id={project.id} is internal and takes no guests."
+        raise InvalidFieldError(field_name, "internal_project_guest", reason)
+
+
+async def get_joinable_projects(
+    session: AsyncSession, principal: Principal, project_ids: list[UUID], role: Role
+) -> Sequence[Project]:
+    """Fetch the projects of body field `projectIds`, which someone with `role` is to join."""
+    readable = select_readable_projects(principal)
+    projects = await get_referenced_rows(session, readable, project_ids, "project_ids")
+    for project in projects:
+        validate_project_role(project, role, "project_ids")
+        if project.archived:
+            reason = f"project id={project.id} is archived."
+            raise InvalidFieldError("project_ids", "project_archived", reason)
+    return projects
+
+
 async def lock_roster(
     session: AsyncSession, principal: Principal, project_id: UUID, user_id: UUID
 ) -> tuple[Project, Membership]:
     """Authorize a change to the roster, and return the project and the person's membership."""
     project = await lock_project(session, principal, project_id)
     require_staff_role(principal, "change a project's members")
-    membership = await session.scalar(
-        select_readable_members(principal)
-        .where(Membership.user_id == user_id)
-        .with_for_update(of=Membership, key_share=True)
-    )
-    if membership is None:
-        raise NotFoundError(Membership, user_id)
-    return project, membership
+    return project, await get_membership(session, principal, user_id, lock=True)
 
 
 async def list_project_members(
@@ -99,7 +117,5 @@ async def add_project_member(
 ) -> None:
     project, membership = await lock_roster(session, principal, project_id, user_id)
     require_unarchived_project(project)
-    if membership.role is Role.GUEST and project.type is ProjectType.INTERNAL:
-        reason = f"userId={user_id} is a guest, and project id={project_id} is internal."
-        raise InvalidFieldError("user_id", "internal_project_guest", reason)
+    validate_project_role(project, membership.role, "user_id")
     await insert_project_member(session, project, user_id)

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy import delete, exists, select
@@ -11,6 +12,8 @@ from liaise.access.rows import get_referenced_rows
 from liaise.channels.project_channels import create_project_channel
 from liaise.core.errors import InvalidFieldError
 from liaise.core.models import apply_changes
+from liaise.people.service import get_membership
+from liaise.projects.involvement import record_partners
 from liaise.projects.locking import lock_project
 from liaise.projects.models import Project, ProjectPartner, ProjectType
 from liaise.projects.responses import get_project
@@ -43,6 +46,8 @@ async def replace_partners(
     session.add_all(
         ProjectPartner(project_id=project.id, partner_id=partner.id) for partner in partners
     )
+    if partners:
+        await record_partners(session, [project.id])
 
 
 async def validate_internal_project(
@@ -60,7 +65,9 @@ async def validate_internal_project(
 async def create_project(
     session: AsyncSession, principal: Principal, body: ProjectCreate
 ) -> ProjectResponse:
-    require_staff_role(principal, "create a project")
+    # The lock keeps a creator who is being changed to a guest off the new roster.
+    creator = await get_membership(session, principal, principal.user_id, lock=True)
+    require_staff_role(replace(principal, role=creator.role), "create a project")
     await validate_custom_group(session, principal, body.custom_group_id)
     project = Project(
         workspace_id=principal.workspace_id,

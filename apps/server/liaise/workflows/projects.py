@@ -1,10 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.access.principal import Principal, require_permission
 from liaise.access.projects import can_manage_project
+from liaise.events.models import Event, EventFollower
+from liaise.invites.service import withdraw_project_invite
 from liaise.projects.locking import lock_project
 from liaise.projects.models import ProjectMember
 from liaise.projects.roster import (
@@ -16,6 +18,26 @@ from liaise.projects.roster import (
 from liaise.realtime.publisher import publish_access_loss
 from liaise.tasks.models import Task, TaskStatus
 from liaise.workflows.confirmation import validate_confirmation_name
+from liaise.workspaces.models import Role
+
+
+async def unassign_open_tasks(
+    session: AsyncSession, user_id: UUID, scope: ColumnElement[bool]
+) -> None:
+    await session.execute(
+        update(Task)
+        .where(scope, Task.assignee_id == user_id, Task.status != TaskStatus.DONE)
+        .values(assignee_id=None)
+    )
+
+
+async def unfollow_events(session: AsyncSession, user_id: UUID, scope: ColumnElement[bool]) -> None:
+    await session.execute(
+        delete(EventFollower).where(
+            EventFollower.user_id == user_id,
+            EventFollower.event_id.in_(select(Event.id).where(scope)),
+        )
+    )
 
 
 async def remove_project_member(
@@ -25,18 +47,13 @@ async def remove_project_member(
 
     This is allowed in an archived project, so that access can always be revoked.
     """
-    project, _ = await lock_roster(session, principal, project_id, user_id)
+    project, membership = await lock_roster(session, principal, project_id, user_id)
     if not await is_project_member(session, project_id, user_id):
         return
-    await session.execute(
-        update(Task)
-        .where(
-            Task.project_id == project_id,
-            Task.assignee_id == user_id,
-            Task.status != TaskStatus.DONE,
-        )
-        .values(assignee_id=None)
-    )
+    await unassign_open_tasks(session, user_id, Task.project_id == project_id)
+    await withdraw_project_invite(session, project, user_id)
+    if membership.role is Role.GUEST:
+        await unfollow_events(session, user_id, Event.project_id == project_id)
     await delete_project_member(session, project, user_id)
 
 

@@ -7,9 +7,17 @@ from liaise.access.principal import WorkspacePrincipal
 from liaise.core.database import RequestSession
 from liaise.core.pagination import Page, PageQuery
 from liaise.idempotency.service import IdempotentCreate, IsNewUpdate
+from liaise.workflows import members as member_workflows
+from liaise.workflows import workspaces as workspace_workflows
 from liaise.workspaces import service
 from liaise.workspaces.models import Workspace
-from liaise.workspaces.schemas import WorkspaceCreate, WorkspaceResponse, WorkspaceUpdate
+from liaise.workspaces.schemas import (
+    OwnershipTransfer,
+    WorkspaceCreate,
+    WorkspaceDelete,
+    WorkspaceResponse,
+    WorkspaceUpdate,
+)
 
 router = APIRouter(tags=["workspaces"])
 
@@ -46,4 +54,19 @@ async def update_workspace(
 ) -> WorkspaceResponse:
     if is_new:
         await service.update_workspace(session, principal, body)
+    return await service.get_workspace(session, principal, principal.workspace_id)
+
+
+@router.delete("/workspaces/{id}", status_code=204)
+async def delete_workspace(
+    body: WorkspaceDelete, session: RequestSession, principal: WorkspacePrincipal
+) -> None:
+    await workspace_workflows.delete_workspace(session, principal, body.confirmation_name)
+
+
+@router.post("/workspaces/{id}/ownership-transfer")
+async def transfer_ownership(
+    body: OwnershipTransfer, session: RequestSession, principal: WorkspacePrincipal
+) -> WorkspaceResponse:
+    await member_workflows.transfer_ownership(session, principal, body.user_id)
     return await service.get_workspace(session, principal, principal.workspace_id)

@@ -4,8 +4,8 @@ from uuid import UUID
 
 from pydantic import StringConstraints
 
-from liaise.core.fields import NoNul
-from liaise.core.schemas import OMITTED, ApiModel, CreateModel, UpdateModel
+from liaise.core.fields import Name, NoNul
+from liaise.core.schemas import OMITTED, ApiModel, CreateModel, RequestModel, UpdateModel
 from liaise.workspaces.models import Role
 
 WorkspaceName = Annotated[
@@ -19,6 +19,15 @@ class WorkspaceCreate(CreateModel):
 
 class WorkspaceUpdate(UpdateModel):
     name: WorkspaceName = OMITTED
+
+
+class WorkspaceDelete(RequestModel):
+    confirmation_name: Name
+
+
+class OwnershipTransfer(RequestModel):
+    user_id: UUID
+    """A member. The caller becomes a member, and pending invites of members are revoked."""
 
 
 class WorkspaceResponse(ApiModel):

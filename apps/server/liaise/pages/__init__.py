@@ -1,0 +1,1 @@
+"""The web pages that invite links and reset links open."""
