@@ -2,11 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, literal, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.channels.models import Channel, ChannelKind, ChannelMember
+from liaise.channels.roster import insert_channel_members, publish_channel_change
 from liaise.projects.models import Project
 
 
@@ -22,23 +22,24 @@ async def create_project_channel(session: AsyncSession, project: Project) -> Non
     await session.flush()
 
 
+async def get_project_channel(session: AsyncSession, project_id: UUID) -> Channel:
+    return (await session.scalars(select(Channel).where(Channel.project_id == project_id))).one()
+
+
 async def add_project_channel_member(
     session: AsyncSession, project_id: UUID, user_id: UUID
 ) -> None:
-    member = select(Channel.id, literal(user_id)).where(Channel.project_id == project_id)
-    await session.execute(
-        insert(ChannelMember)
-        .from_select(["channel_id", "user_id"], member)
-        .on_conflict_do_nothing()
-    )
+    channel = await get_project_channel(session, project_id)
+    await insert_channel_members(session, channel, [user_id])
 
 
 async def remove_project_channel_member(
     session: AsyncSession, project_id: UUID, user_id: UUID
 ) -> None:
-    channel_id = select(Channel.id).where(Channel.project_id == project_id).scalar_subquery()
+    channel = await get_project_channel(session, project_id)
     await session.execute(
         delete(ChannelMember).where(
-            ChannelMember.channel_id == channel_id, ChannelMember.user_id == user_id
+            ChannelMember.channel_id == channel.id, ChannelMember.user_id == user_id
         )
     )
+    await publish_channel_change(session, channel)
