@@ -6,7 +6,7 @@ import pytest
 import time_machine
 
 from liaise.core.models import Visibility
-from liaise.events.models import Event, EventFollower, Rsvp
+from liaise.events.models import Event, EventFollower, EventInvitee, Rsvp
 
 LOS_ANGELES = "America/Los_Angeles"
 AUCKLAND = "Pacific/Auckland"
@@ -130,7 +130,8 @@ async def test_home_counts_followed_events_of_the_next_7_days(
         visibility=Visibility.SHARED,
         created_by=owner.id,
     )
-    await factory.insert_rows(event, EventFollower(event_id=event.id, user_id=owner.id, rsvp=rsvp))
+    key = {"event_id": event.id, "user_id": owner.id}
+    await factory.insert_rows(event, EventInvitee(**key), EventFollower(**key, rsvp=rsvp))
     assert (await read_home(owner))["upcomingEventCount"] == expected_count
 
 

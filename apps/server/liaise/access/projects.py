@@ -4,12 +4,13 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, select, true
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, or_, select, true
 
 from liaise.access.principal import Principal, create_principal_dependency, require_staff_role
 from liaise.core.errors import ForbiddenError
 from liaise.core.models import Visibility
 from liaise.projects.models import Project, ProjectMember, ProjectType
+from liaise.workspaces.models import Membership, Role
 
 ProjectPrincipal = Annotated[Principal, Depends(create_principal_dependency(Project))]
 
@@ -42,6 +43,31 @@ def match_readable_project_item(
     )
 
 
+def match_readable_visibility(
+    principal: Principal, visibility: SQLColumnExpression[Visibility]
+) -> ColumnElement[bool]:
+    return true() if principal.is_staff else visibility == Visibility.SHARED
+
+
+def match_visibility_reader(visibility: SQLColumnExpression[Visibility]) -> ColumnElement[bool]:
+    """`match_readable_visibility` for each Membership that the statement joins."""
+    return or_(Membership.role != Role.GUEST, visibility == Visibility.SHARED)
+
+
+def match_project_item_reader(
+    project_id: SQLColumnExpression[UUID | None], visibility: SQLColumnExpression[Visibility]
+) -> ColumnElement[bool]:
+    """`match_readable_project_item` for each Membership that the statement joins."""
+    is_project_member = (
+        exists()
+        .where(ProjectMember.project_id == project_id, ProjectMember.user_id == Membership.user_id)
+        .correlate_except(ProjectMember)
+    )
+    return or_(
+        Membership.role != Role.GUEST, and_(visibility == Visibility.SHARED, is_project_member)
+    )
+
+
 def can_manage_project(principal: Principal, project: Project) -> bool:
     """Managing is archiving, restoring and deleting."""
     return principal.is_owner or (principal.is_staff and project.creator_id == principal.user_id)
@@ -55,11 +81,11 @@ def require_unarchived_project(project: Project) -> None:
 
 
 def resolve_visibility(
-    principal: Principal, project: Project, requested: Visibility | None
+    principal: Principal, project: Project | None, requested: Visibility | None
 ) -> Visibility:
-    """Return the visibility of a new item of `project`."""
+    """Return the visibility of a new item of `project`, or of one outside a project."""
     if requested is None:
-        is_internal = project.type is ProjectType.INTERNAL
+        is_internal = project is not None and project.type is ProjectType.INTERNAL
         return Visibility.STAFF_ONLY if is_internal else Visibility.SHARED
     if requested is Visibility.STAFF_ONLY:
         require_staff_role(principal, "set visibility=staff_only")

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liaise.core.models import Base, Visibility, WorkspaceEntity
@@ -19,7 +19,14 @@ class Event(WorkspaceEntity):
     __tablename__ = "events"
     __table_args__ = (
         CheckConstraint("ends_at > starts_at", name="ends_after_start"),
-        Index(None, "workspace_id", "ends_at"),
+        # The included columns let PostgreSQL count a month's events from this index alone.
+        Index(
+            None,
+            *("workspace_id", "ends_at"),
+            postgresql_include=["starts_at", "project_id", "visibility", "id"],
+        ),
+        Index("ix_events_start_order", "workspace_id", "starts_at", "id", "ends_at"),
+        Index(None, "reminder_due_at", postgresql_where=text("reminder_due_at IS NOT NULL")),
         Index(None, "project_id", "ends_at"),
     )
 
@@ -30,12 +37,14 @@ class Event(WorkspaceEntity):
     location: Mapped[str | None]
     call_room: Mapped[str | None]
     reminder_minutes: Mapped[int | None]
+    # NULL if the event has no reminder, or its notifications have been created.
+    reminder_due_at: Mapped[datetime | None]
     visibility: Mapped[Visibility]
     created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
 
 
-class EventFollower(Base):
-    __tablename__ = "event_followers"
+class EventParticipation(Base):
+    __abstract__ = True
 
     event_id: Mapped[UUID] = mapped_column(
         ForeignKey("events.id", ondelete="CASCADE"), primary_key=True
@@ -43,4 +52,15 @@ class EventFollower(Base):
     user_id: Mapped[UUID] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
+
+
+class EventInvitee(EventParticipation):
+    """The creator has a row too. Outside a project, this row is what grants access."""
+
+    __tablename__ = "event_invitees"
+
+
+class EventFollower(EventParticipation):
+    __tablename__ = "event_followers"
+
     rsvp: Mapped[Rsvp] = mapped_column(default=Rsvp.NONE)

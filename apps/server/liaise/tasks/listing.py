@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from liaise.access.notes import select_readable_notes
 from liaise.access.principal import Principal
 from liaise.access.projects import select_readable_projects
 from liaise.access.rows import get_row
@@ -28,6 +29,7 @@ from liaise.tasks.schemas import (
     ProjectTaskQuery,
     TaskResponse,
 )
+from liaise.tasks.sources import list_source_columns
 from liaise.tasks.statistics import (
     match_completed_since,
     match_open_task,
@@ -39,9 +41,9 @@ DUE_DATE_ORDER = (Task.sort_rank, Task.created_at, Task.id)
 STATUS_ORDER = (Task.status, *DUE_DATE_ORDER)
 
 
-def add_project_columns(tasks: Select[Task]) -> Select[*tuple[Any, ...]]:
+def add_detail_columns(principal: Principal, tasks: Select[Task]) -> Select[*tuple[Any, ...]]:
     return tasks.join(Project, Project.id == Task.project_id).add_columns(
-        Project.name.label("project_name"), Project.archived
+        Project.name.label("project_name"), Project.archived, *list_source_columns(principal)
     )
 
 
@@ -66,11 +68,12 @@ async def create_task_responses(
             visibility=task.visibility,
             completed_at=task.completed_at,
             created_at=task.created_at,
+            source_note_id=source_note_id,
             can_edit=not is_archived and can_edit_task(principal, task),
             can_change_status=not is_archived and can_change_task_status(principal, task),
             can_delete=not is_archived and can_delete_task(principal, task),
         )
-        for task, project_name, is_archived, *_ in rows
+        for task, project_name, is_archived, source_note_id, *_ in rows
     ]
 
 
@@ -81,13 +84,17 @@ async def fetch_task_page(
     sort_key: Sequence[SQLColumnExpression[Any]],
     query: PageQuery,
 ) -> Page[TaskResponse]:
-    rows, next_cursor = await fetch_page(session, add_project_columns(tasks), sort_key, query)
+    rows, next_cursor = await fetch_page(
+        session, add_detail_columns(principal, tasks), sort_key, query
+    )
     items = await create_task_responses(session, principal, rows)
     return Page(items=items, next_cursor=next_cursor)
 
 
 async def get_task(session: AsyncSession, principal: Principal, task_id: UUID) -> TaskResponse:
-    statement = add_project_columns(select_readable_tasks(principal).where(Task.id == task_id))
+    statement = add_detail_columns(
+        principal, select_readable_tasks(principal).where(Task.id == task_id)
+    )
     rows = (await session.execute(statement)).all()
     if not rows:
         raise NotFoundError(Task, task_id)
@@ -105,6 +112,14 @@ async def list_project_tasks(
     if query.overdue:
         tasks = tasks.where(match_overdue_task(principal, query.time_zone))
     return await fetch_task_page(session, principal, tasks, STATUS_ORDER, query)
+
+
+async def list_note_tasks(
+    session: AsyncSession, principal: Principal, note_id: UUID, query: PageQuery
+) -> Page[TaskResponse]:
+    await get_row(session, select_readable_notes(principal), note_id)
+    tasks = select_readable_tasks(principal).where(Task.source_note_id == note_id)
+    return await fetch_task_page(session, principal, tasks, (Task.created_at, Task.id), query)
 
 
 def match_assigned_filter(principal: Principal, query: AssignedTaskQuery) -> ColumnElement[bool]:

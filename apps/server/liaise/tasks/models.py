@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index
+from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liaise.core.models import Visibility, WorkspaceEntity
@@ -45,6 +45,8 @@ class Task(WorkspaceEntity):
             *("workspace_id", "assignee_id", "sort_rank", "created_at", "id"),
             postgresql_include=["project_id", "status", "due_date", "completed_at", "visibility"],
         ),
+        Index(None, "due_date", postgresql_where=text("completed_at IS NULL")),
+        Index(None, "source_note_id", postgresql_where=text("source_note_id IS NOT NULL")),
     )
 
     project_id: Mapped[UUID] = mapped_column(ForeignKey("projects.id", ondelete="CASCADE"))
@@ -57,4 +59,7 @@ class Task(WorkspaceEntity):
     status: Mapped[TaskStatus] = mapped_column(default=TaskStatus.TODO)
     visibility: Mapped[Visibility]
     completed_at: Mapped[datetime | None]
+    source_note_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("meeting_notes.id", ondelete="SET NULL")
+    )
     sort_rank: Mapped[int] = mapped_column(BigInteger, Computed(SORT_RANK_SQL, persisted=True))

@@ -21,6 +21,8 @@ class TaskCreate(CreateModel):
     """Defaults to shared in an external project and to staff_only in an internal one."""
     completed_at: Instant | None = None
     """When the task was completed, if `status` is done. Defaults to, and is capped at, now."""
+    source_note_id: UUID | None = None
+    """If the project's guests cannot read this note, `visibility` defaults to staff_only."""
 
 
 class TaskUpdate(UpdateModel):
@@ -74,6 +76,8 @@ class TaskResponse(ApiModel):
     visibility: Visibility
     completed_at: datetime | None
     created_at: datetime
+    source_note_id: UUID | None
+    """The note that the task was made from, if the caller may read it."""
     can_edit: bool
     can_change_status: bool
     can_delete: bool

@@ -5,7 +5,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.access.principal import Principal, require_permission
 from liaise.access.projects import resolve_moved_visibility, resolve_visibility
-from liaise.access.rows import get_row
 from liaise.access.tasks import (
     can_change_task_status,
     can_delete_task,
@@ -14,6 +13,9 @@ from liaise.access.tasks import (
 )
 from liaise.core.clock import get_current_time
 from liaise.core.models import Visibility, apply_changes
+from liaise.notifications.creation import expire_alerts, notify_users
+from liaise.notifications.models import NotificationKind
+from liaise.projects.items import lock_item
 from liaise.projects.locking import get_writable_project
 from liaise.projects.models import Project
 from liaise.realtime.publisher import EntityChange, create_project_audience, publish_change
@@ -21,6 +23,7 @@ from liaise.tasks.assignment import admit_assignee, reconcile_assignee
 from liaise.tasks.listing import get_task
 from liaise.tasks.models import Task, TaskStatus
 from liaise.tasks.schemas import TaskCreate, TaskResponse, TaskUpdate
+from liaise.tasks.sources import resolve_new_task_visibility
 
 STATUS_FIELDS = {"status", "completed_at"}
 PLAIN_FIELDS = {"title", "description", "due_date", "priority"}
@@ -45,15 +48,17 @@ def set_task_status(task: Task, status: TaskStatus, completed_at: datetime | Non
     task.status = status
 
 
+async def notify_assignee(session: AsyncSession, principal: Principal, task: Task) -> None:
+    if task.assignee_id is not None and task.status is not TaskStatus.DONE:
+        kind = NotificationKind.TASK_ASSIGNMENT
+        await notify_users(session, principal, kind, task.id, [task.assignee_id])
+
+
 async def lock_task(
     session: AsyncSession, principal: Principal, task_id: UUID
 ) -> tuple[Task, Project]:
-    task = await get_row(session, select_readable_tasks(principal), task_id)
-    # The project is locked before the task; see projects.locking.
-    project = await get_writable_project(session, principal, task.project_id)
-    task = await get_row(session, select_readable_tasks(principal), task_id, lock=True)
-    if task.project_id != project.id:
-        project = await get_writable_project(session, principal, task.project_id)
+    task, project = await lock_item(session, principal, select_readable_tasks(principal), task_id)
+    assert project is not None, "Task.project_id is NOT NULL."
     return task, project
 
 
@@ -61,7 +66,7 @@ async def create_task(
     session: AsyncSession, principal: Principal, project_id: UUID, body: TaskCreate
 ) -> TaskResponse:
     project = await get_writable_project(session, principal, project_id)
-    visibility = resolve_visibility(principal, project, body.visibility)
+    visibility = await resolve_new_task_visibility(session, principal, project, body)
     if body.assignee_id is not None:
         await admit_assignee(session, principal, project, body.assignee_id, visibility)
     task = Task(
@@ -71,10 +76,12 @@ async def create_task(
         creator_id=principal.user_id,
         assignee_id=body.assignee_id,
         visibility=visibility,
+        source_note_id=body.source_note_id,
         **body.model_dump(by_alias=False, include=PLAIN_FIELDS),
     )
     set_task_status(task, body.status, body.completed_at)
     session.add(task)
+    await notify_assignee(session, principal, task)
     await publish_task_change(session, task)
     return await get_task(session, principal, task.id)
 
@@ -93,6 +100,7 @@ async def update_task(
     # Readers from before a move or a change of visibility are notified as well.
     # PostgreSQL delivers identical notifications of one transaction once.
     await publish_task_change(session, task)
+    previous_assignee_id, previous_due_date = task.assignee_id, task.due_date
     previous_placement = (task.project_id, task.visibility)
     if changes.get("project_id", project.id) != project.id:
         project = await get_writable_project(session, principal, body.project_id, "project_id")
@@ -111,6 +119,10 @@ async def update_task(
     if "status" in changes:
         set_task_status(task, body.status, body.completed_at)
     apply_changes(task, {name: changes[name] for name in PLAIN_FIELDS & changes.keys()})
+    if task.assignee_id != previous_assignee_id:
+        await notify_assignee(session, principal, task)
+    if task.status is TaskStatus.DONE or task.due_date != previous_due_date:
+        await expire_alerts(session, NotificationKind.TASK_DUE_TODAY, task.id)
     await publish_task_change(session, task)
 
 
