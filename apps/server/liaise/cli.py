@@ -1,7 +1,7 @@
 """The operator's commands."""
 
 import asyncio
-from collections.abc import Coroutine
+from collections.abc import Awaitable, Callable, Coroutine
 from typing import Annotated, Any, NoReturn, TypeVar
 
 import asyncpg
@@ -9,8 +9,13 @@ import typer
 import uvicorn
 from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
+from sqlalchemy.ext.asyncio import AsyncSession
 
+from liaise.accounts.commands import create_account, create_reset_link
+from liaise.core.database import create_engine, create_session_factory
+from liaise.core.errors import ApiError
 from liaise.core.settings import DatabaseSettings, Settings
+from liaise.feedback.commands import format_feedback
 from liaise.migrations.runner import is_schema_current, upgrade_schema
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
@@ -43,6 +48,27 @@ def run_database_task(task: Coroutine[Any, Any, ResultT], hint: str = "") -> Res
         exit_with_error(f"Cannot use the database at DATABASE_URL: {error.orig}. {hint}")
 
 
+def print_command_result(
+    settings: DatabaseSettings, command: Callable[[AsyncSession], Awaitable[str]]
+) -> None:
+    """Run `command` in one transaction, and print its text once that has committed."""
+
+    async def run_command() -> str:
+        engine = create_engine(settings.database_url)
+        try:
+            async with create_session_factory(engine).begin() as session:
+                return await command(session)
+        finally:
+            await engine.dispose()
+
+    try:
+        typer.echo(run_database_task(run_command()))
+    except ApiError as error:
+        exit_with_error(error.message)
+    except ValidationError as error:
+        exit_with_error("; ".join(f"{item['loc'][0]}: {item['msg']}" for item in error.errors()))
+
+
 @cli.command("migrate")
 def migrate_database() -> None:
     """Upgrade the database schema to this version."""
@@ -68,3 +94,23 @@ def serve_api(
         # Request targets can contain search text and link secrets.
         access_log=False,
     )
+
+
+@cli.command("create-account")
+def print_new_account_link(email: str, name: Annotated[str, typer.Option()]) -> None:
+    """Create an account in any SIGNUP_MODE, and print the link that sets its password."""
+    settings = load_settings(Settings)
+    print_command_result(settings, lambda session: create_account(session, settings, email, name))
+
+
+@cli.command("create-reset-link")
+def print_reset_link(email: str) -> None:
+    """Print a link that sets an account's password. It works once, within 24 hours."""
+    settings = load_settings(Settings)
+    print_command_result(settings, lambda session: create_reset_link(session, settings, email))
+
+
+@cli.command("list-feedback")
+def print_feedback() -> None:
+    """Print the feedback that users have sent, oldest first."""
+    print_command_result(load_settings(DatabaseSettings), format_feedback)

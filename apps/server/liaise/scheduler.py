@@ -11,9 +11,12 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from liaise.core.clock import get_current_time
 from liaise.core.database import SessionFactory
+from liaise.core.settings import Settings
 from liaise.events.jobs import create_due_reminders
+from liaise.files.jobs import clean_up_storage
 from liaise.notifications.jobs import delete_old_notifications, push_notifications
 from liaise.notifications.push import PushSender
+from liaise.rate_limits.jobs import delete_expired_counters
 from liaise.tasks.jobs import notify_tasks_due_today
 
 
@@ -30,12 +33,19 @@ class Job:
                 await self.function()
 
 
-def list_jobs(session_factory: SessionFactory, push_sender: PushSender) -> list[Job]:
+def list_jobs(
+    settings: Settings, session_factory: SessionFactory, push_sender: PushSender
+) -> list[Job]:
     return [
         Job(timedelta(seconds=1), partial(push_notifications, session_factory, push_sender)),
         Job(timedelta(seconds=5), partial(create_due_reminders, session_factory)),
         Job(timedelta(minutes=5), partial(notify_tasks_due_today, session_factory)),
         Job(timedelta(hours=1), partial(delete_old_notifications, session_factory)),
+        Job(timedelta(hours=1), partial(delete_expired_counters, session_factory)),
+        Job(
+            timedelta(minutes=1),
+            partial(clean_up_storage, session_factory, settings.storage_directory),
+        ),
     ]
 
 

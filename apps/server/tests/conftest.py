@@ -5,6 +5,7 @@ import pytest
 from sqlalchemy import text
 
 from dev.databases import create_temporary_database
+from dev.mail import FakeMailSender
 from dev.settings import DevSettings
 from liaise.app import create_app
 from liaise.core.models import Base
@@ -21,7 +22,7 @@ async def settings(tmp_path_factory):
 
 @pytest.fixture(scope="session")
 async def app(settings):
-    app = create_app(settings)
+    app = create_app(settings, run_jobs=False)
     async with app.router.lifespan_context(app):
         yield app
 
@@ -73,3 +74,10 @@ async def project(owner):
 async def guest(factory, owner, project):
     """A guest who is a member of `project`."""
     return await factory.create_guest(owner, "Gus Guest", [project])
+
+
+@pytest.fixture
+def mail_sender(app, monkeypatch):
+    """Gives the server, which otherwise has no mail, a sender that records."""
+    monkeypatch.setattr(app.state, "mail_sender", FakeMailSender())
+    return app.state.mail_sender

@@ -2,6 +2,11 @@
 
 from sqlalchemy import select
 
+from dev.seed.channels import seed_channels
+from dev.seed.events import seed_events
+from dev.seed.files import seed_files
+from dev.seed.invites import seed_invites
+from dev.seed.notes import seed_notes
 from dev.seed.partners import seed_partners
 from dev.seed.people import TEST_LOGINS, seed_people
 from dev.seed.projects import seed_projects
@@ -20,4 +25,9 @@ async def seed_database(settings: Settings) -> None:
             partner_ids = await seed_partners(session, people)
             projects = await seed_projects(session, people, partner_ids)
             await seed_tasks(session, people, projects)
+            await seed_invites(session, settings, people, partner_ids, projects)
+            await seed_files(session, settings.storage_directory, people, projects)
+            await seed_channels(session, settings.storage_directory, people, projects)
+            event_ids = await seed_events(session, people, projects)
+            await seed_notes(session, people, projects, event_ids)
     await engine.dispose()

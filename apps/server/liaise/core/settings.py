@@ -1,12 +1,31 @@
 """Operator settings, read from environment variables."""
 
+from enum import StrEnum
 from pathlib import Path
 from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from pydantic import AnyHttpUrl, Field, SecretStr
+from pydantic import (
+    AnyHttpUrl,
+    AnyUrl,
+    Field,
+    NameEmail,
+    SecretStr,
+    UrlConstraints,
+    ValidationInfo,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+SmtpUrl = Annotated[
+    AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps", "smtp+insecure"], host_required=True)
+]
+
+
+class SignupMode(StrEnum):
+    OPEN = "open"
+    INVITE_ONLY = "invite_only"
 
 
 class DatabaseSettings(BaseSettings):
@@ -21,6 +40,16 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     storage_directory: Path
     public_url: AnyHttpUrl
+    signup_mode: SignupMode = SignupMode.OPEN
+    smtp_url: SmtpUrl | None = Field(None, repr=False)
+    mail_from: NameEmail | None = None
+
+    @field_validator("mail_from")
+    @classmethod
+    def require_mail_from(cls, value: NameEmail | None, info: ValidationInfo) -> NameEmail | None:
+        if value is None and info.data.get("smtp_url"):
+            raise ValueError("required when SMTP_URL is set")
+        return value
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:

@@ -9,6 +9,7 @@ from liaise.channels.schemas import ReadState, TypingIndicator, TypingRequest
 from liaise.core.error_handlers import ErrorResponse
 from liaise.core.schemas import ApiModel, RequestModel
 from liaise.messages.schemas import MessageResponse
+from liaise.notifications.schemas import NotificationAlert
 from liaise.realtime.publisher import AccessChange, EntityChange
 
 
@@ -77,6 +78,16 @@ class AccessChangedFrame(ApiModel):
     data: AccessChange
 
 
+class NotificationFrame(ApiModel):
+    type: Literal["notification.new"]
+    data: NotificationAlert
+
+
+class NotificationReadFrame(ApiModel):
+    type: Literal["notification.read"]
+    data: ApiModel
+
+
 class ServerFrame(
     RootModel[
         ReadyFrame
@@ -87,6 +98,8 @@ class ServerFrame(
         | TypingFrame
         | EntityChangedFrame
         | AccessChangedFrame
+        | NotificationFrame
+        | NotificationReadFrame
     ]
 ):
     pass

@@ -1,6 +1,7 @@
 from uuid import uuid4
 
 import bcrypt
+from sqlalchemy import update
 
 from liaise.access.authentication import encode_token
 from liaise.accounts.models import AuthSession, User
@@ -39,7 +40,15 @@ class Factory:
         return owner
 
     async def create_member(self, owner, display_name, role=Role.MEMBER):
-        actor = await self.create_user(display_name)
+        return await self.add_membership(owner, await self.create_user(display_name), role)
+
+    async def confirm_email(self, actor):
+        async with self.session_factory.begin() as session:
+            await session.execute(
+                update(User).filter_by(id=actor.id).values(is_email_confirmed=True)
+            )
+
+    async def add_membership(self, owner, actor, role):
         actor.workspace_id = owner.workspace_id
         membership = Membership(workspace_id=owner.workspace_id, user_id=actor.id, role=role)
         await self.insert_rows(membership)

@@ -11,12 +11,27 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
     op.create_table(
+        "blobs",
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("reserved_until", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("storage_key", name=op.f("pk_blobs")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("email", sa.Text(), nullable=False),
-        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("display_name", sa.Text(collation="und-x-icu"), nullable=False),
         sa.Column("avatar_url", sa.Text(), nullable=True),
+        sa.Column("is_email_confirmed", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
@@ -25,6 +40,7 @@ def upgrade() -> None:
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=True),
         sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -33,6 +49,68 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "avatars",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["storage_key"], ["blobs.storage_key"], name=op.f("fk_avatars_storage_key")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_avatars_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_avatars")),
+        sa.UniqueConstraint("storage_key", name=op.f("uq_avatars_storage_key")),
+    )
+    op.create_table(
+        "disabled_notification_kinds",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "private_message",
+                "mention",
+                "group_message",
+                "task_assignment",
+                "task_due_today",
+                "event_invitation",
+                "event_change",
+                "event_reminder",
+                name="notificationkind",
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_disabled_notification_kinds_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "kind", name=op.f("pk_disabled_notification_kinds")),
+    )
+    op.create_table(
+        "email_confirmations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("secret_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_email_confirmations_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_email_confirmations")),
+        sa.UniqueConstraint("secret_hash", name=op.f("uq_email_confirmations_secret_hash")),
+    )
+    op.create_table(
+        "feedback",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_feedback_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_feedback")),
+    )
     op.create_table(
         "idempotency_records",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -46,6 +124,18 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_idempotency_records")),
+    )
+    op.create_table(
+        "password_resets",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_mailed", sa.Boolean(), nullable=False),
+        sa.Column("secret_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_password_resets_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_password_resets")),
+        sa.UniqueConstraint("secret_hash", name=op.f("uq_password_resets_secret_hash")),
     )
     op.create_table(
         "workspaces",
@@ -78,6 +168,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "device_tokens",
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=True),
+        sa.Column("platform", sa.Enum("ios", "android", name="deviceplatform"), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_device_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("auth_session_id", name=op.f("pk_device_tokens")),
+    )
+    op.create_index(op.f("ix_device_tokens_token"), "device_tokens", ["token"], unique=False)
+    op.create_table(
         "memberships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -109,6 +215,89 @@ def upgrade() -> None:
         postgresql_where=sa.text("role = 'owner'"),
     )
     op.create_table(
+        "note_saves",
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["idempotency_key"],
+            ["idempotency_records.id"],
+            name=op.f("fk_note_saves_idempotency_key"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("idempotency_key", name=op.f("pk_note_saves")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "private_message",
+                "mention",
+                "group_message",
+                "task_assignment",
+                "task_due_today",
+                "event_invitation",
+                "event_change",
+                "event_reminder",
+                name="notificationkind",
+            ),
+            nullable=False,
+        ),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("alert_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_push_pending", sa.Boolean(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"],
+            ["users.id"],
+            name=op.f("fk_notifications_recipient_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_notifications_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint("key", "recipient_id", name=op.f("uq_notifications_key_recipient_id")),
+    )
+    op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(
+        "ix_notifications_pending",
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("is_push_pending"),
+    )
+    op.create_index(
+        op.f("ix_notifications_recipient_id_created_at_id"),
+        "notifications",
+        ["recipient_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_source_id"), "notifications", ["source_id"], unique=False
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["recipient_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
         "partners",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -137,6 +326,45 @@ def upgrade() -> None:
         "partners",
         ["workspace_id", "name", "id"],
         unique=False,
+    )
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("role", sa.Enum("owner", "member", "guest", name="role"), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=True),
+        sa.Column("inviter_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "accepted", "declined", "revoked", name="invitestatus"),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("role <> 'owner'", name=op.f("ck_invites_role")),
+        sa.ForeignKeyConstraint(["inviter_id"], ["users.id"], name=op.f("fk_invites_inviter_id")),
+        sa.ForeignKeyConstraint(
+            ["partner_id"], ["partners.id"], name=op.f("fk_invites_partner_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_invites_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_invites_token_hash")),
+    )
+    op.create_index(op.f("ix_invites_email"), "invites", ["email"], unique=False)
+    op.create_index(op.f("ix_invites_partner_id"), "invites", ["partner_id"], unique=False)
+    op.create_index(
+        "uq_invites_pending",
+        "invites",
+        ["workspace_id", "email"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
         "partner_contacts",
@@ -217,10 +445,22 @@ def upgrade() -> None:
         sa.Column("kind", sa.Enum("private", "group", name="channelkind"), nullable=False),
         sa.Column("name", sa.Text(), nullable=True),
         sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("first_user_id", sa.Uuid(), nullable=True),
+        sa.Column("second_user_id", sa.Uuid(), nullable=True),
+        sa.Column("is_superseded", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("first_user_id < second_user_id", name=op.f("ck_channels_ordered_pair")),
         sa.ForeignKeyConstraint(["created_by"], ["users.id"], name=op.f("fk_channels_created_by")),
         sa.ForeignKeyConstraint(
+            ["first_user_id"], ["users.id"], name=op.f("fk_channels_first_user_id")
+        ),
+        sa.ForeignKeyConstraint(
             ["project_id"], ["projects.id"], name=op.f("fk_channels_project_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_user_id"], ["users.id"], name=op.f("fk_channels_second_user_id")
         ),
         sa.ForeignKeyConstraint(
             ["workspace_id"],
@@ -232,6 +472,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("project_id", name=op.f("uq_channels_project_id")),
     )
     op.create_index(op.f("ix_channels_workspace_id"), "channels", ["workspace_id"], unique=False)
+    op.create_index(
+        "uq_channels_private_pair",
+        "channels",
+        ["workspace_id", "first_user_id", "second_user_id"],
+        unique=True,
+        postgresql_where=sa.text("NOT is_superseded"),
+    )
     op.create_table(
         "events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -243,6 +490,7 @@ def upgrade() -> None:
         sa.Column("location", sa.Text(), nullable=True),
         sa.Column("call_room", sa.Text(), nullable=True),
         sa.Column("reminder_minutes", sa.Integer(), nullable=True),
+        sa.Column("reminder_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("visibility", sa.Enum("shared", "staff_only", name="visibility"), nullable=False),
         sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -263,43 +511,61 @@ def upgrade() -> None:
         op.f("ix_events_project_id_ends_at"), "events", ["project_id", "ends_at"], unique=False
     )
     op.create_index(
-        op.f("ix_events_workspace_id_ends_at"), "events", ["workspace_id", "ends_at"], unique=False
-    )
-    op.create_table(
-        "files",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("workspace_id", sa.Uuid(), nullable=False),
-        sa.Column("project_id", sa.Uuid(), nullable=True),
-        sa.Column("uploader_id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("mime_type", sa.Text(), nullable=False),
-        sa.Column("size_bytes", sa.Integer(), nullable=False),
-        sa.Column("storage_key", sa.Text(), nullable=False),
-        sa.Column(
-            "status", sa.Enum("uploading", "ready", "failed", name="filestatus"), nullable=False
-        ),
-        sa.Column("visibility", sa.Enum("shared", "staff_only", name="visibility"), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["project_id"], ["projects.id"], name=op.f("fk_files_project_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_files_uploader_id")),
-        sa.ForeignKeyConstraint(
-            ["workspace_id"],
-            ["workspaces.id"],
-            name=op.f("fk_files_workspace_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_files")),
-        sa.UniqueConstraint("storage_key", name=op.f("uq_files_storage_key")),
+        op.f("ix_events_reminder_due_at"),
+        "events",
+        ["reminder_due_at"],
+        unique=False,
+        postgresql_where=sa.text("reminder_due_at IS NOT NULL"),
     )
     op.create_index(
-        op.f("ix_files_project_id_created_at_id"),
-        "files",
-        ["project_id", "created_at", "id"],
+        "ix_events_start_order",
+        "events",
+        ["workspace_id", "starts_at", "id", "ends_at"],
         unique=False,
     )
-    op.create_index(op.f("ix_files_workspace_id"), "files", ["workspace_id"], unique=False)
+    op.create_index(
+        op.f("ix_events_workspace_id_ends_at"),
+        "events",
+        ["workspace_id", "ends_at"],
+        unique=False,
+        postgresql_include=["starts_at", "project_id", "visibility", "id"],
+    )
+    op.create_table(
+        "invite_projects",
+        sa.Column("invite_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["invite_id"],
+            ["invites.id"],
+            name=op.f("fk_invite_projects_invite_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_invite_projects_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("invite_id", "project_id", name=op.f("pk_invite_projects")),
+    )
+    op.create_index(
+        op.f("ix_invite_projects_project_id"), "invite_projects", ["project_id"], unique=False
+    )
+    op.create_table(
+        "project_guest_records",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_project_guest_records_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_project_guest_records_user_id")
+        ),
+        sa.PrimaryKeyConstraint("project_id", "user_id", name=op.f("pk_project_guest_records")),
+    )
     op.create_table(
         "project_members",
         sa.Column("project_id", sa.Uuid(), nullable=False),
@@ -317,6 +583,21 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_project_members_user_id"), "project_members", ["user_id"], unique=False
+    )
+    op.create_table(
+        "project_partner_records",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("partner_name", sa.Text(collation="und-x-icu"), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_project_partner_records_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "project_id", "partner_id", name=op.f("pk_project_partner_records")
+        ),
     )
     op.create_table(
         "project_partners",
@@ -340,6 +621,280 @@ def upgrade() -> None:
         op.f("ix_project_partners_partner_id"), "project_partners", ["partner_id"], unique=False
     )
     op.create_table(
+        "channel_members",
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["channel_id"],
+            ["channels.id"],
+            name=op.f("fk_channel_members_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_channel_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("channel_id", "user_id", name=op.f("pk_channel_members")),
+    )
+    op.create_index(
+        op.f("ix_channel_members_user_id"), "channel_members", ["user_id"], unique=False
+    )
+    op.create_table(
+        "channel_partner_records",
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["channel_id"],
+            ["channels.id"],
+            name=op.f("fk_channel_partner_records_channel_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_channel_partner_records_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "channel_id", "partner_id", name=op.f("pk_channel_partner_records")
+        ),
+    )
+    op.create_index(
+        op.f("ix_channel_partner_records_partner_id"),
+        "channel_partner_records",
+        ["partner_id"],
+        unique=False,
+    )
+    op.create_table(
+        "event_followers",
+        sa.Column("rsvp", sa.Enum("none", "yes", "no", "maybe", name="rsvp"), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_event_followers_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_event_followers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_event_followers")),
+    )
+    op.create_index(
+        op.f("ix_event_followers_user_id"), "event_followers", ["user_id"], unique=False
+    )
+    op.create_table(
+        "event_invitees",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_event_invitees_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_event_invitees_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_event_invitees")),
+    )
+    op.create_index(op.f("ix_event_invitees_user_id"), "event_invitees", ["user_id"], unique=False)
+    op.create_table(
+        "meeting_notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("author_has_access", sa.Boolean(), nullable=False),
+        sa.Column("visibility", sa.Enum("shared", "staff_only", name="visibility"), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_meeting_notes_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_meeting_notes_event_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_meeting_notes_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_meeting_notes_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meeting_notes")),
+    )
+    op.create_index(
+        op.f("ix_meeting_notes_author_id"), "meeting_notes", ["author_id"], unique=False
+    )
+    op.create_index(op.f("ix_meeting_notes_event_id"), "meeting_notes", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_meeting_notes_project_id_updated_at_id"),
+        "meeting_notes",
+        ["project_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_meeting_notes_workspace_id_updated_at_id"),
+        "meeting_notes",
+        ["workspace_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("mentioned_user_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("quoted_message_id", sa.Uuid(), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_messages_author_id")),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["channels.id"], name=op.f("fk_messages_channel_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["quoted_message_id"],
+            ["messages.id"],
+            name=op.f("fk_messages_quoted_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_messages_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("channel_id", "revision", name=op.f("uq_messages_channel_id_revision")),
+        sa.UniqueConstraint("channel_id", "sequence", name=op.f("uq_messages_channel_id_sequence")),
+    )
+    op.create_index(
+        op.f("ix_messages_quoted_message_id"),
+        "messages",
+        ["quoted_message_id"],
+        unique=False,
+        postgresql_where=sa.text("quoted_message_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_messages_workspace_id"), "messages", ["workspace_id"], unique=False)
+    op.create_table(
+        "files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("channel_id", sa.Uuid(), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("attachment_index", sa.Integer(), nullable=True),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("mime_type", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column(
+            "status", sa.Enum("uploading", "ready", "failed", name="filestatus"), nullable=False
+        ),
+        sa.Column("visibility", sa.Enum("shared", "staff_only", name="visibility"), nullable=True),
+        sa.Column("storage_key", sa.Text(), nullable=True),
+        sa.Column("thumbnail_key", sa.Text(), nullable=True),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("upload_started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(visibility IS NOT NULL) = (project_id IS NOT NULL AND channel_id IS NULL)",
+            name=op.f("ck_files_visibility_of_project_upload"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["channels.id"], name=op.f("fk_files_channel_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_files_message_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_files_project_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["storage_key"], ["blobs.storage_key"], name=op.f("fk_files_storage_key")
+        ),
+        sa.ForeignKeyConstraint(
+            ["thumbnail_key"], ["blobs.storage_key"], name=op.f("fk_files_thumbnail_key")
+        ),
+        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_files_uploader_id")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_files_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_files")),
+        sa.UniqueConstraint("storage_key", name=op.f("uq_files_storage_key")),
+        sa.UniqueConstraint("thumbnail_key", name=op.f("uq_files_thumbnail_key")),
+    )
+    op.create_index(op.f("ix_files_channel_id"), "files", ["channel_id"], unique=False)
+    op.create_index(op.f("ix_files_message_id"), "files", ["message_id"], unique=False)
+    op.create_index(
+        op.f("ix_files_project_id_created_at_id"),
+        "files",
+        ["project_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_files_upload_started_at"),
+        "files",
+        ["upload_started_at"],
+        unique=False,
+        postgresql_where=sa.text("message_id IS NULL"),
+    )
+    op.create_index(op.f("ix_files_workspace_id"), "files", ["workspace_id"], unique=False)
+    op.create_table(
+        "message_reactions",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("emoji", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_message_reactions_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_message_reactions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint(
+            "message_id", "user_id", "emoji", name=op.f("pk_message_reactions")
+        ),
+    )
+    op.create_table(
+        "note_attendees",
+        sa.Column("note_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["note_id"],
+            ["meeting_notes.id"],
+            name=op.f("fk_note_attendees_note_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_note_attendees_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("note_id", "user_id", name=op.f("pk_note_attendees")),
+    )
+    op.create_index(op.f("ix_note_attendees_user_id"), "note_attendees", ["user_id"], unique=False)
+    op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -357,6 +912,7 @@ def upgrade() -> None:
         ),
         sa.Column("visibility", sa.Enum("shared", "staff_only", name="visibility"), nullable=False),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("source_note_id", sa.Uuid(), nullable=True),
         sa.Column(
             "sort_rank",
             sa.BigInteger(),
@@ -376,6 +932,12 @@ def upgrade() -> None:
             ["project_id"], ["projects.id"], name=op.f("fk_tasks_project_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
+            ["source_note_id"],
+            ["meeting_notes.id"],
+            name=op.f("fk_tasks_source_note_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
             ["workspace_id"],
             ["workspaces.id"],
             name=op.f("fk_tasks_workspace_id"),
@@ -391,47 +953,23 @@ def upgrade() -> None:
         postgresql_include=["project_id", "status", "due_date", "completed_at", "visibility"],
     )
     op.create_index(
+        op.f("ix_tasks_due_date"),
+        "tasks",
+        ["due_date"],
+        unique=False,
+        postgresql_where=sa.text("completed_at IS NULL"),
+    )
+    op.create_index(
         "ix_tasks_project_order",
         "tasks",
         ["project_id", "status", "sort_rank", "created_at", "id"],
         unique=False,
         postgresql_include=["workspace_id", "due_date", "visibility"],
     )
-    op.create_table(
-        "channel_members",
-        sa.Column("channel_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("last_read_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["channel_id"],
-            ["channels.id"],
-            name=op.f("fk_channel_members_channel_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_channel_members_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("channel_id", "user_id", name=op.f("pk_channel_members")),
-    )
     op.create_index(
-        op.f("ix_channel_members_user_id"), "channel_members", ["user_id"], unique=False
-    )
-    op.create_table(
-        "event_followers",
-        sa.Column("event_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("rsvp", sa.Enum("none", "yes", "no", "maybe", name="rsvp"), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["event_id"],
-            ["events.id"],
-            name=op.f("fk_event_followers_event_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_event_followers_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_event_followers")),
-    )
-    op.create_index(
-        op.f("ix_event_followers_user_id"), "event_followers", ["user_id"], unique=False
+        op.f("ix_tasks_source_note_id"),
+        "tasks",
+        ["source_note_id"],
+        unique=False,
+        postgresql_where=sa.text("source_note_id IS NOT NULL"),
     )
