@@ -1,0 +1,6 @@
+// The browser preview: the same <App>, with the browser in place of the phone's services.
+import { registerRootComponent } from 'expo'
+import { App } from '../src/app'
+import { previewServices } from './preview/services'
+
+registerRootComponent(() => <App services={previewServices} />)

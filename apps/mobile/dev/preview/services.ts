@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { getAdapter } from 'axios'
+import type { NetworkMonitor, Services } from '../../src/services/types'
+import { BrowserDateTimePicker } from './date-time-picker'
+
+const DEV_SERVER_PORT = 8000
+
+const network: NetworkMonitor = {
+  subscribe(listener) {
+    const reportState = () => listener(navigator.onLine)
+    const controller = new AbortController()
+    window.addEventListener('online', reportState, controller)
+    window.addEventListener('offline', reportState, controller)
+    reportState()
+    return () => controller.abort()
+  },
+}
+
+export const previewServices: Services = {
+  defaultServerUrl:
+    new URLSearchParams(location.search).get('server') ??
+    `http://${location.hostname}:${DEV_SERVER_PORT}`,
+  deviceName: 'Browser preview',
+  httpAdapter: getAdapter('xhr'),
+  createSocket: (url) => new WebSocket(url),
+  secretStorage: AsyncStorage,
+  network,
+  DateTimePicker: BrowserDateTimePicker,
+}

@@ -1,0 +1,23 @@
+import auth from './auth.json'
+import common from './common.json'
+import errors from './errors.json'
+import home from './home.json'
+import offline from './offline.json'
+import partners from './partners.json'
+import profile from './profile.json'
+import projects from './projects.json'
+import tasks from './tasks.json'
+import workspaces from './workspaces.json'
+
+export const en = {
+  auth,
+  common,
+  errors,
+  home,
+  offline,
+  partners,
+  profile,
+  projects,
+  tasks,
+  workspaces,
+}

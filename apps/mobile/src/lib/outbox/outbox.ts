@@ -1,0 +1,223 @@
+import { onlineManager } from '@tanstack/react-query'
+import { randomUUID } from 'expo-crypto'
+import { createStore } from 'zustand'
+import { ApiError, hasStatus, isRetryableError } from '../api'
+import { getBackoffDelay } from '../backoff'
+import type { OutboxEntry, OutboxItem, OutboxOperation, OutboxStorage } from './types'
+
+/** One account's persisted queue of writes, sent one at a time and in order. */
+export class Outbox {
+  /** Holds only what storage holds: an item is persisted before the UI can show it. */
+  readonly store = createStore<{ items: OutboxItem[] }>(() => ({ items: [] }))
+
+  private lastChange: Promise<unknown> = Promise.resolve()
+  private isRunning = false
+  private isFlushing = false
+  private failureCount = 0
+  private retryTimer: ReturnType<typeof setTimeout> | undefined
+  private unsubscribeFromOnline: (() => void) | undefined
+
+  constructor(
+    private readonly storage: OutboxStorage,
+    private readonly operations: OutboxOperation[],
+  ) {}
+
+  get items(): OutboxItem[] {
+    return this.store.getState().items
+  }
+
+  async start(): Promise<void> {
+    this.isRunning = true
+    this.unsubscribeFromOnline = onlineManager.subscribe(() => this.flush())
+    await this.change(async () => this.store.setState({ items: await this.storage.loadItems() }))
+  }
+
+  /** Stops sending. The stored items stay. */
+  stop(): void {
+    this.isRunning = false
+    clearTimeout(this.retryTimer)
+    this.unsubscribeFromOnline?.()
+  }
+
+  getOperation(item: OutboxItem): OutboxOperation {
+    const operation = this.operations.find(({ kind }) => kind === item.kind)
+    if (!operation) throw new Error(`No outbox operation is registered for kind=${item.kind}.`)
+    return operation
+  }
+
+  /** Resolves once the item is persisted. Rejects with code `storage_full` if it cannot be. */
+  enqueue<Payload>(
+    operation: OutboxOperation<Payload>,
+    entry: OutboxEntry<Payload>,
+  ): Promise<void> {
+    return this.change(() =>
+      this.save({
+        ...entry,
+        version: 1,
+        id: randomUUID(),
+        sequence: this.getNextSequence(),
+        kind: operation.kind,
+        createdAt: new Date().toISOString(),
+        isAttempted: false,
+      }),
+    )
+  }
+
+  /**
+   * Edits the entity's latest item, if it is an `operation` that the server cannot have applied.
+   * A failed item is queued again. Resolves to false if the caller must enqueue the edit instead.
+   */
+  amend<Payload>(
+    operation: OutboxOperation<Payload>,
+    entityId: string,
+    updatePayload: (payload: Payload) => Payload,
+  ): Promise<boolean> {
+    return this.change(async () => {
+      const item = this.listEntityItems(entityId).at(-1)
+      if (item?.kind !== operation.kind || item.isAttempted) return false
+      const amended = { ...item, payload: updatePayload(item.payload as Payload) }
+      await this.save(item.failure ? this.requeue(amended) : amended)
+      return true
+    })
+  }
+
+  /**
+   * Drops an entity whose `createOperation` the server cannot have applied, with all its items.
+   * Resolves to false if the caller must enqueue a deletion instead.
+   */
+  cancelCreate(createOperation: { kind: string }, entityId: string): Promise<boolean> {
+    return this.change(async () => {
+      const items = this.listEntityItems(entityId)
+      const isUnsent = items.some((item) => item.kind === createOperation.kind && !item.isAttempted)
+      if (isUnsent) await this.remove(items)
+      return isUnsent
+    })
+  }
+
+  /** Queues the entity's failed items again, in their order. */
+  retry(entityId: string): Promise<void> {
+    return this.change(async () => {
+      for (const item of this.listEntityItems(entityId)) {
+        if (item.failure) await this.save(this.requeue(item))
+      }
+    })
+  }
+
+  /** Drops an item, unless the server may have applied it. */
+  discard(itemId: string): Promise<void> {
+    return this.change(() =>
+      this.remove(this.items.filter((item) => item.id === itemId && !item.isAttempted)),
+    )
+  }
+
+  erase(): Promise<void> {
+    this.stop()
+    return this.change(() => this.remove(this.items))
+  }
+
+  /** Sends queued items until none is left or one has to wait. */
+  async flush(): Promise<void> {
+    if (this.isFlushing) return
+    this.isFlushing = true
+    clearTimeout(this.retryTimer)
+    this.retryTimer = undefined
+    try {
+      while (this.canSend() && this.getNextItem()) {
+        await this.sendNextItem()
+        this.failureCount = 0
+      }
+    } catch {
+      // A transient request or storage error. The item keeps its index and is sent again.
+      if (this.isRunning) {
+        this.retryTimer = setTimeout(() => this.flush(), getBackoffDelay(this.failureCount++))
+      }
+    } finally {
+      this.isFlushing = false
+    }
+  }
+
+  private async sendNextItem(): Promise<void> {
+    const item = await this.change(async () => {
+      const next = this.getNextItem()
+      if (next && !next.isAttempted) await this.save({ ...next, isAttempted: true })
+      return next
+    })
+    if (!item || !this.canSend()) return
+
+    const operation = this.getOperation(item)
+    let result: unknown
+    try {
+      result = await operation.send(item)
+    } catch (error) {
+      return this.handleSendError(item, error)
+    }
+    await this.change(async () => {
+      // After a stop the cache can belong to another account. The item is replayed later.
+      if (!this.isRunning) return
+      for (const successor of this.listEntityItems(item.entityId)) {
+        if (!operation.rebase || successor.sequence <= item.sequence) continue
+        await this.save({ ...successor, payload: operation.rebase(successor, result) })
+      }
+      operation.applyResult(item, result)
+      await this.remove([item])
+    })
+  }
+
+  private async handleSendError(item: OutboxItem, error: unknown): Promise<void> {
+    if (!this.isRunning || isRetryableError(error) || hasStatus(error, 401)) throw error
+    // 410 means that the row was created, and deleted or hidden since.
+    if (hasStatus(error, 410)) return this.change(() => this.remove([item]))
+    const failure =
+      error instanceof ApiError
+        ? { code: error.code, fields: error.fields }
+        : { code: 'unexpected' }
+    // A refused write was rolled back, so the item may be edited or discarded again.
+    return this.change(() => this.save({ ...item, isAttempted: false, failure }))
+  }
+
+  /** Runs changes one after another, so that each sees the result of the one before. */
+  private change<Result>(applyChange: () => Promise<Result>): Promise<Result> {
+    const result = this.lastChange.then(applyChange)
+    this.lastChange = result.then(
+      () => void (this.retryTimer === undefined && this.flush()),
+      () => undefined,
+    )
+    return result
+  }
+
+  private async save(item: OutboxItem): Promise<void> {
+    await this.storage.saveItem(item).catch((cause) => {
+      const message = `Outbox item id=${item.id} could not be stored.`
+      throw Object.assign(new Error(message, { cause }), { code: 'storage_full' })
+    })
+    const items = [...this.items.filter(({ id }) => id !== item.id), item]
+    this.store.setState({ items: items.sort((first, second) => first.sequence - second.sequence) })
+  }
+
+  private async remove(removed: OutboxItem[]): Promise<void> {
+    if (removed.length === 0) return
+    await this.storage.deleteItems(removed)
+    const removedIds = new Set(removed.map(({ id }) => id))
+    this.store.setState({ items: this.items.filter(({ id }) => !removedIds.has(id)) })
+  }
+
+  private requeue(item: OutboxItem): OutboxItem {
+    return { ...item, failure: undefined, sequence: this.getNextSequence() }
+  }
+
+  private canSend(): boolean {
+    return this.isRunning && onlineManager.isOnline()
+  }
+
+  private getNextItem(): OutboxItem | undefined {
+    return this.items.find((item) => !item.failure)
+  }
+
+  private getNextSequence(): number {
+    return (this.items.at(-1)?.sequence ?? 0) + 1
+  }
+
+  private listEntityItems(entityId: string): OutboxItem[] {
+    return this.items.filter((item) => item.entityId === entityId)
+  }
+}

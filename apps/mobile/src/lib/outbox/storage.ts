@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import type { OutboxItem, OutboxStorage } from './types'
+
+/**
+ * Stores each item under its own key, so a write costs the same at any queue length.
+ * `freeSpace` is called before a failed write is tried once more.
+ */
+export function createOutboxStorage(
+  accountKey: string,
+  freeSpace: () => Promise<void>,
+): OutboxStorage {
+  const prefix = `outbox|${accountKey}|`
+
+  return {
+    async loadItems() {
+      const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix))
+      const entries = await AsyncStorage.multiGet(keys)
+      return entries
+        .flatMap(([, json]): OutboxItem[] => (json ? [JSON.parse(json)] : []))
+        .sort((first, second) => first.sequence - second.sequence)
+    },
+
+    async saveItem(item) {
+      const writeItem = () => AsyncStorage.setItem(prefix + item.id, JSON.stringify(item))
+      await writeItem().catch(async () => {
+        await freeSpace()
+        await writeItem()
+      })
+    },
+
+    deleteItems: (items) => AsyncStorage.multiRemove(items.map((item) => prefix + item.id)),
+  }
+}

@@ -1,0 +1,35 @@
+// What each feature contributes to the app.
+import { authScreens } from '../features/auth/routes'
+import { offlineScreens } from '../features/offline/routes'
+import { partnerScreens } from '../features/partners/routes'
+import { projectScreens } from '../features/projects/routes'
+import { taskOperations } from '../features/tasks/operations'
+import { taskScreens } from '../features/tasks/routes'
+import { startLiveUpdates } from '../features/workspaces/live-updates'
+import { workspacePickerScreens } from '../features/workspaces/routes'
+import type { Screens } from '../lib/navigation'
+import type { OutboxOperation } from '../lib/outbox'
+import type { Services } from '../services/types'
+import type { Session } from '../stores/session'
+import { TabNavigator } from './tab-navigator'
+
+// The first screen of each set is its initial route.
+export const SIGNED_OUT_SCREENS: Screens = { ...authScreens }
+
+/** Screens that need an account but no workspace. */
+export const ACCOUNT_SCREENS: Screens = { ...workspacePickerScreens, ...offlineScreens }
+
+export const WORKSPACE_SCREENS: Screens = {
+  Tabs: TabNavigator,
+  ...ACCOUNT_SCREENS,
+  ...partnerScreens,
+  ...projectScreens,
+  ...taskScreens,
+}
+
+export const OUTBOX_OPERATIONS: OutboxOperation[] = [...taskOperations]
+
+/** Starts after the account's cache is restored, and returns the function that stops it. */
+type AccountProcess = (account: { session: Session; services: Services }) => () => void
+
+export const ACCOUNT_PROCESSES: AccountProcess[] = [startLiveUpdates]

@@ -1,0 +1,29 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round'
+import FolderKanban from 'lucide-react-native/icons/folder-kanban'
+import House from 'lucide-react-native/icons/house'
+import { HomeScreen } from '../features/home/home-screen'
+import { ProfileScreen } from '../features/profile/profile-screen'
+import { ProjectsTabScreen } from './projects-tab-screen'
+import { TabBar } from './tab-bar'
+
+const Tabs = createBottomTabNavigator()
+
+const TABS = [
+  { name: 'Home', icon: House, component: HomeScreen },
+  { name: 'Projects', icon: FolderKanban, component: ProjectsTabScreen },
+  { name: 'Profile', icon: CircleUserRound, component: ProfileScreen },
+] as const
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} tabs={TABS} />}
+    >
+      {TABS.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  )
+}

@@ -1,0 +1,17 @@
+import { getAdapter } from 'axios'
+import { modelName } from 'expo-device'
+import { Platform } from 'react-native'
+import type { Services } from '../types'
+import { DateTimePicker } from './date-time-picker'
+import { network } from './network'
+import { secretStorage } from './secret-storage'
+
+export const deviceServices: Services = {
+  defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
+  deviceName: modelName ?? Platform.OS,
+  httpAdapter: getAdapter('xhr'),
+  createSocket: (url) => new WebSocket(url),
+  secretStorage,
+  network,
+  DateTimePicker,
+}
