@@ -68,12 +68,14 @@ async def create_task_responses(
             visibility=task.visibility,
             completed_at=task.completed_at,
             created_at=task.created_at,
-            source_note_id=source_note_id,
+            source_note_id=note_id,
+            source_message_id=task.source_message_id if channel_id else None,
+            source_channel_id=channel_id,
             can_edit=not is_archived and can_edit_task(principal, task),
             can_change_status=not is_archived and can_change_task_status(principal, task),
             can_delete=not is_archived and can_delete_task(principal, task),
         )
-        for task, project_name, is_archived, source_note_id, *_ in rows
+        for task, project_name, is_archived, note_id, channel_id, *_ in rows
     ]
 
 

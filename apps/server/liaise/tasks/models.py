@@ -47,6 +47,7 @@ class Task(WorkspaceEntity):
         ),
         Index(None, "due_date", postgresql_where=text("completed_at IS NULL")),
         Index(None, "source_note_id", postgresql_where=text("source_note_id IS NOT NULL")),
+        Index(None, "source_message_id", postgresql_where=text("source_message_id IS NOT NULL")),
     )
 
     project_id: Mapped[UUID] = mapped_column(ForeignKey("projects.id", ondelete="CASCADE"))
@@ -61,5 +62,8 @@ class Task(WorkspaceEntity):
     completed_at: Mapped[datetime | None]
     source_note_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("meeting_notes.id", ondelete="SET NULL")
+    )
+    source_message_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("messages.id", ondelete="SET NULL")
     )
     sort_rank: Mapped[int] = mapped_column(BigInteger, Computed(SORT_RANK_SQL, persisted=True))

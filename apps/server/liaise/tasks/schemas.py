@@ -23,6 +23,8 @@ class TaskCreate(CreateModel):
     """When the task was completed, if `status` is done. Defaults to, and is capped at, now."""
     source_note_id: UUID | None = None
     """If the project's guests cannot read this note, `visibility` defaults to staff_only."""
+    source_message_id: UUID | None = None
+    """Unless this message is in the project's channel, `visibility` defaults to staff_only."""
 
 
 class TaskUpdate(UpdateModel):
@@ -78,6 +80,10 @@ class TaskResponse(ApiModel):
     created_at: datetime
     source_note_id: UUID | None
     """The note that the task was made from, if the caller may read it."""
+    source_message_id: UUID | None
+    """The message that the task was made from, if it is not deleted and the caller may read it."""
+    source_channel_id: UUID | None
+    """The channel of `sourceMessageId`."""
     can_edit: bool
     can_change_status: bool
     can_delete: bool

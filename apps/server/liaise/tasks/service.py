@@ -77,6 +77,7 @@ async def create_task(
         assignee_id=body.assignee_id,
         visibility=visibility,
         source_note_id=body.source_note_id,
+        source_message_id=body.source_message_id,
         **body.model_dump(by_alias=False, include=PLAIN_FIELDS),
     )
     set_task_status(task, body.status, body.completed_at)
