@@ -12,6 +12,7 @@ from liaise.channels.models import Channel, ChannelMember
 from liaise.channels.schemas import MAX_UNREAD_COUNT, ReadState, UnreadSummary
 from liaise.core.clock import get_current_time
 from liaise.messages.models import Message
+from liaise.messages.notifications import mark_messages_read
 from liaise.messages.reading import get_referenced_message
 from liaise.realtime.publisher import Audience, publish_event
 
@@ -72,5 +73,6 @@ async def update_read_state(
         unread_count=unread_count,
     )
     if has_advanced:
+        await mark_messages_read(session, principal.user_id, message)
         await publish_event(session, Audience(user_ids=[principal.user_id]), "read", state)
     return state

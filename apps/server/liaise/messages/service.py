@@ -15,6 +15,7 @@ from liaise.core.clock import get_current_time
 from liaise.core.errors import InvalidFieldError, NotFoundError
 from liaise.files.attachments import attach_files, delete_attachments, has_attachments
 from liaise.messages.models import Message, MessageReaction
+from liaise.messages.notifications import delete_message_notifications, notify_channel_members
 from liaise.messages.reading import get_referenced_message, load_messages
 from liaise.messages.revisions import (
     lock_message,
@@ -106,6 +107,7 @@ async def send_message(
 async def announce_sent_message(session: AsyncSession, message: MessageResponse) -> None:
     """Everything that tells other people about a new message."""
     await publish_messages(session, message.channel_id, "message.new", [message.id])
+    await notify_channel_members(session, message.id)
 
 
 async def lock_own_message(
@@ -143,6 +145,7 @@ async def erase_message(session: AsyncSession, channel: Channel, message: Messag
     message.quoted_message_id = None
     await session.execute(delete(MessageReaction).where(MessageReaction.message_id == message.id))
     await delete_attachments(session, message.id)
+    await delete_message_notifications(session, message)
     await revise_message_and_replies(session, channel, message)
 
 

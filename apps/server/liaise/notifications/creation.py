@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import DateTime, Select, Uuid, cast, func, literal, null, select, true, update
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.access.principal import Principal
@@ -14,34 +14,36 @@ from liaise.notifications.models import Notification, NotificationKind
 from liaise.notifications.settings import match_enabled_kind
 
 
+def build_notification_insert(candidates: Select[*tuple[Any, ...]]) -> Insert:
+    """Build the insert of `candidates`, except known keys and recipients who disabled the kind.
+
+    Its columns are recipient_id, workspace_id, source_id, key, alert_expires_at, kind, actor_id
+    and created_at.
+    """
+    candidate = candidates.subquery()
+    values = {**dict(candidate.c.items()), "id": func.gen_random_uuid(), "is_push_pending": true()}
+    rows = (
+        select(*values.values())
+        .where(match_enabled_kind(candidate.c.recipient_id, candidate.c.kind))
+        # Workers that insert the same keys in the same order cannot deadlock.
+        .order_by(candidate.c.key, candidate.c.recipient_id)
+    )
+    return insert(Notification).from_select(list(values), rows).on_conflict_do_nothing()
+
+
 async def insert_notifications(
     session: AsyncSession,
     kind: NotificationKind,
     candidates: Select[*tuple[Any, ...]],
     actor_id: UUID | None = None,
 ) -> None:
-    """Insert `candidates`, except known keys and recipients who disabled `kind`.
-
-    Its columns are recipient_id, workspace_id, source_id, key and alert_expires_at.
-    """
-    candidate = candidates.subquery()
-    values = {
-        **dict(candidate.c.items()),
-        "id": func.gen_random_uuid(),
-        "kind": literal(kind, Notification.kind.type),
-        "actor_id": literal(actor_id, Uuid()),
-        "is_push_pending": true(),
-        "created_at": literal(get_current_time(), Notification.created_at.type),
-    }
-    rows = (
-        select(*values.values())
-        .where(match_enabled_kind(candidate.c.recipient_id, kind))
-        # Workers that insert the same keys in the same order cannot deadlock.
-        .order_by(candidate.c.key, candidate.c.recipient_id)
+    """`candidates` has recipient_id, workspace_id, source_id, key and alert_expires_at."""
+    candidates = candidates.add_columns(
+        literal(kind, Notification.kind.type).label("kind"),
+        literal(actor_id, Uuid()).label("actor_id"),
+        literal(get_current_time(), Notification.created_at.type).label("created_at"),
     )
-    await session.execute(
-        insert(Notification).from_select(list(values), rows).on_conflict_do_nothing()
-    )
+    await session.execute(build_notification_insert(candidates))
 
 
 async def notify_users(

@@ -11,11 +11,12 @@ from liaise.notifications.schemas import NotificationSetting, NotificationSettin
 
 
 def match_enabled_kind(
-    user_id: SQLColumnExpression[UUID], kind: NotificationKind
+    user_id: SQLColumnExpression[UUID],
+    kind: NotificationKind | SQLColumnExpression[NotificationKind],
 ) -> ColumnElement[bool]:
     return ~exists().where(
         DisabledNotificationKind.user_id == user_id, DisabledNotificationKind.kind == kind
-    )
+    ).correlate_except(DisabledNotificationKind)
 
 
 async def get_notification_settings(session: AsyncSession, user_id: UUID) -> NotificationSettings:
