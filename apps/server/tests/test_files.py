@@ -4,9 +4,8 @@ from urllib.parse import unquote
 import pytest
 import time_machine
 from PIL import ExifTags, Image
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, func, select
 
-from liaise.accounts.models import User
 from liaise.channels.models import Channel
 from liaise.core.clock import get_current_time
 from liaise.files.models import FileItem
@@ -24,6 +23,7 @@ from tests.support.chat import (
     send_attachment,
     upload_file,
 )
+from tests.support.factory import PASSWORD
 
 PART_START = b'--x\r\nContent-Disposition: form-data; name="file"\r\n\r\n'
 PART_END = b"\r\n--x--\r\n"
@@ -257,9 +257,8 @@ async def test_replaced_and_deleted_avatars_leave_no_content(owner, storage):
     assert await storage.count_after_cleanup() == 0
 
 
-async def test_null_avatar_url_means_no_avatar(owner, storage, session_factory):
-    url = await upload_avatar(owner)
-    async with session_factory.begin() as session:
-        await session.execute(update(User).values(avatar_url=None))
+async def test_deleted_account_leaves_no_avatar(owner, member, storage):
+    url = await upload_avatar(member)
+    assert (await member.delete("/account", password=PASSWORD)).status_code == 204
     assert (await owner.get(url)).status_code == 404
     assert await storage.count_after_cleanup() == 0

@@ -87,7 +87,7 @@ async def authenticate_in_own_transaction(
 
 
 CurrentIdentity = Annotated[Identity, Depends(authenticate_request)]
-# Holds no connection afterwards: for routes that hash, send mail or open their own transactions.
+# Holds no connection afterwards: for routes that hash, send mail or receive an upload.
 DetachedIdentity = Annotated[Identity, Depends(authenticate_in_own_transaction)]
 
 

@@ -1,5 +1,7 @@
 """Which people of a workspace the principal may know about."""
 
+from uuid import UUID
+
 from sqlalchemy import Select, exists, or_, select
 from sqlalchemy.orm import aliased
 
@@ -12,6 +14,17 @@ OwnChannelMember = aliased(ChannelMember)
 DeletedUser = aliased(User)
 
 
+def select_peer_ids(workspace_id: UUID, user_id: UUID) -> Select[UUID]:
+    """The members of the channels of `user_id`."""
+    return (
+        select(ChannelMember.user_id)
+        .join(OwnChannelMember, OwnChannelMember.channel_id == ChannelMember.channel_id)
+        .join(Channel, Channel.id == ChannelMember.channel_id)
+        .where(OwnChannelMember.user_id == user_id, Channel.workspace_id == workspace_id)
+        .correlate(None)
+    )
+
+
 def select_readable_people(principal: Principal) -> Select[Membership]:
     """Staff read everyone, past and present. A guest reads those who share a channel with them.
 
@@ -21,16 +34,7 @@ def select_readable_people(principal: Principal) -> Select[Membership]:
     statement = select(Membership).where(Membership.workspace_id == principal.workspace_id)
     if principal.is_staff:
         return statement
-    peer_ids = (
-        select(ChannelMember.user_id)
-        .join(OwnChannelMember, OwnChannelMember.channel_id == ChannelMember.channel_id)
-        .join(Channel, Channel.id == ChannelMember.channel_id)
-        .where(
-            OwnChannelMember.user_id == principal.user_id,
-            Channel.workspace_id == principal.workspace_id,
-        )
-        .correlate(None)
-    )
+    peer_ids = select_peer_ids(principal.workspace_id, principal.user_id)
     is_deleted = (
         exists()
         .where(DeletedUser.id == Membership.user_id, DeletedUser.deleted_at.is_not(None))

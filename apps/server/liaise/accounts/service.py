@@ -5,14 +5,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.access.authentication import InvalidTokenError
-from liaise.access.workspaces import select_readable_workspaces
 from liaise.accounts.auth_sessions import revoke_auth_sessions
 from liaise.accounts.models import EmailConfirmation, PasswordReset, User
 from liaise.accounts.schemas import AccountResponse, AccountUpdate
 from liaise.core.clock import get_current_time
 from liaise.core.errors import ConflictError
 from liaise.core.models import apply_changes
-from liaise.workspaces.memberships import publish_member_change
+from liaise.workspaces.memberships import publish_profile_change
 
 DELETED_DISPLAY_NAME = "Former member"
 
@@ -48,8 +47,7 @@ async def get_account(session: AsyncSession, user_id: UUID, lock: bool = False) 
 
 async def update_account(session: AsyncSession, user_id: UUID, body: AccountUpdate) -> None:
     apply_changes(await get_user(session, user_id, lock=True), body.get_changes())
-    for workspace in await session.scalars(select_readable_workspaces(user_id)):
-        await publish_member_change(session, workspace.id, user_id)
+    await publish_profile_change(session, user_id)
 
 
 async def anonymize_user(session: AsyncSession, user: User) -> None:

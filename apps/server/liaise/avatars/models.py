@@ -7,7 +7,7 @@ from liaise.core.models import Base
 
 
 class Avatar(Base):
-    """The content behind `User.avatar_url`. While that is NULL, this row is obsolete."""
+    """The content behind `User.avatar_url`."""
 
     __tablename__ = "avatars"
 

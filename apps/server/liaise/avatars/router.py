@@ -1,12 +1,12 @@
 from fastapi import APIRouter, Request, Response
 
-from liaise.access.authentication import CurrentIdentity
+from liaise.access.authentication import CurrentIdentity, DetachedIdentity
 from liaise.accounts.schemas import AccountResponse
 from liaise.avatars import service
 from liaise.core.database import RequestSession
 from liaise.core.schemas import PathUserId
 from liaise.files.downloads import CONTENT_OPENAPI, create_thumbnail_response
-from liaise.files.multipart import MULTIPART_OPENAPI, UploadIdentity, read_image_field
+from liaise.files.multipart import MULTIPART_OPENAPI, read_image_field
 from liaise.files.storage import AppStorage
 
 router = APIRouter(tags=["avatars"])
@@ -14,7 +14,7 @@ router = APIRouter(tags=["avatars"])
 
 @router.put("/account/avatar", openapi_extra=MULTIPART_OPENAPI)
 async def upload_avatar(
-    request: Request, storage: AppStorage, identity: UploadIdentity
+    request: Request, storage: AppStorage, identity: DetachedIdentity
 ) -> AccountResponse:
     """Take an image of at most 10 MB, and crop it to a square."""
     return await service.upload_avatar(storage, identity, await read_image_field(request))

@@ -7,6 +7,8 @@ from sqlalchemy import literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from liaise.access.channels import select_readable_channels
+from liaise.access.principal import Principal
 from liaise.channels.models import Channel, ChannelMember, ChannelPartnerRecord
 from liaise.partners.models import PartnerContact
 from liaise.realtime.publisher import Audience, EntityChange, publish_change
@@ -24,6 +26,11 @@ async def publish_channel_change(
         project_id=channel.project_id,
     )
     await publish_change(session, audience or Audience(members_of_channel_id=channel.id), change)
+
+
+async def list_joined_channels(session: AsyncSession, membership: Membership) -> Sequence[Channel]:
+    principal = Principal(membership.user_id, membership.workspace_id, membership.role)
+    return (await session.scalars(select_readable_channels(principal))).all()
 
 
 async def record_channel_partners(

@@ -26,8 +26,9 @@ from liaise.channels.roster import (
 from liaise.channels.schemas import ChannelCreate, ChannelUpdate
 from liaise.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from liaise.core.pagination import Page
+from liaise.notifications.service import delete_unreadable_notifications
 from liaise.people.schemas import MemberQuery, MemberResponse
-from liaise.people.service import fetch_member_page, get_referenced_members
+from liaise.people.service import fetch_member_page, find_active_membership, get_referenced_members
 from liaise.realtime.publisher import Audience, publish_access_loss
 from liaise.workspaces.models import Membership, Role
 
@@ -144,11 +145,7 @@ async def list_channel_members(
 async def lock_member_and_channel(
     session: AsyncSession, principal: Principal, channel_id: UUID, user_id: UUID
 ) -> Channel:
-    membership = await session.scalar(
-        select_readable_members(principal)
-        .where(Membership.user_id == user_id)
-        .with_for_update(of=Membership, key_share=True)
-    )
+    membership = await find_active_membership(session, principal, user_id, lock=True)
     channel = await lock_channel(session, principal, channel_id)
     if user_id == principal.user_id:
         require_permission(can_leave_channel(channel), principal, "join or leave this channel")
@@ -180,6 +177,7 @@ async def remove_channel_member(
     if not was_member:
         return
     await record_channel_partners(session, channel, [user_id])
+    await delete_unreadable_notifications(session, channel.workspace_id, user_id)
     await publish_access_loss(session, channel.workspace_id, user_id)
     if await session.scalar(select_member_ids(channel_id).limit(1)):
         await publish_channel_change(session, channel)

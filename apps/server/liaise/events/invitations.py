@@ -3,26 +3,19 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.access.events import select_event_reader_ids
-from liaise.access.partners import select_readable_contacts
-from liaise.access.principal import Principal, require_staff_role
-from liaise.access.projects import select_readable_projects
-from liaise.access.rows import get_referenced_rows
+from liaise.access.principal import Principal
 from liaise.core.errors import InvalidFieldError
 from liaise.core.models import Visibility
 from liaise.events.listing import select_invitee_ids
 from liaise.events.models import Event, EventFollower, EventInvitee, Rsvp
-from liaise.events.schemas import InvitationPreview, InvitationPreviewRequest, InvitedGuest
 from liaise.notifications.creation import notify_users
 from liaise.notifications.models import NotificationKind
-from liaise.partners.models import Partner, PartnerContact
 from liaise.people.service import get_referenced_members, load_people
-from liaise.projects.models import ProjectMember
-from liaise.workspaces.models import Role
 
 PARTICIPATION_MODELS = (EventInvitee, EventFollower)
 
@@ -89,39 +82,3 @@ async def remove_user_from_events(
         await session.execute(
             delete(model).where(model.user_id == user_id, model.event_id.in_(event_ids))
         )
-
-
-async def preview_invitation(
-    session: AsyncSession, principal: Principal, body: InvitationPreviewRequest
-) -> InvitationPreview:
-    require_staff_role(principal, "preview an invitation")
-    project_ids = [body.project_id] if body.project_id else []
-    projects = select_readable_projects(principal)
-    await get_referenced_rows(session, projects, project_ids, "project_id")
-    members = await get_referenced_members(session, principal, body.invitee_ids, "invitee_ids")
-    guest_ids = [member.user_id for member in members if member.role is Role.GUEST]
-    roster_ids = select(ProjectMember.user_id).where(ProjectMember.project_id.in_(project_ids))
-    result = await session.execute(
-        select_readable_contacts(principal)
-        .join(Partner, Partner.id == PartnerContact.partner_id)
-        .with_only_columns(PartnerContact.user_id, Partner.id, Partner.name)
-        .where(or_(PartnerContact.user_id.in_(guest_ids), PartnerContact.user_id.in_(roster_ids)))
-        .order_by(Partner.name)
-    )
-    contacts = result.all()
-    partner_names = {contact.id: contact.name for contact in contacts}
-    own_partners = {(contact.user_id, contact.id) for contact in contacts}
-    people = await load_people(session, principal, guest_ids)
-    guests = [
-        InvitedGuest(
-            **people[user_id].model_dump(by_alias=False),
-            other_partner_names=[
-                name
-                for partner_id, name in partner_names.items()
-                if (user_id, partner_id) not in own_partners
-            ],
-        )
-        for user_id in body.invitee_ids
-        if user_id in people
-    ]
-    return InvitationPreview(guests=guests)

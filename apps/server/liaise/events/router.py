@@ -7,7 +7,8 @@ from liaise.access.principal import Principal, WorkspacePrincipal, create_princi
 from liaise.core.database import RequestSession
 from liaise.core.pagination import Page, PageQuery
 from liaise.core.schemas import PathId
-from liaise.events import invitations, listing, reminders, service
+from liaise.events import listing, reminders, service
+from liaise.events.invitation_preview import preview_invitation
 from liaise.events.models import Event
 from liaise.events.schemas import (
     EventAttendee,
@@ -70,7 +71,7 @@ async def preview_event_invitation(
     body: InvitationPreviewRequest, session: RequestSession, principal: WorkspacePrincipal
 ) -> InvitationPreview:
     """Tell staff which other partners each invited guest would meet. Nothing is saved."""
-    return await invitations.preview_invitation(session, principal, body)
+    return await preview_invitation(session, principal, body)
 
 
 @router.get("/events/{id}")

@@ -9,6 +9,7 @@ from liaise.core.models import Visibility
 from liaise.core.pagination import PageQuery
 from liaise.core.schemas import OMITTED, ApiModel, CreateModel, RequestModel, UpdateModel
 from liaise.events.models import Rsvp
+from liaise.invites.guest_preview_schemas import InvolvedPartner
 from liaise.people.schemas import Person
 
 MAX_REMINDER_MINUTES = 28 * 24 * 60
@@ -132,8 +133,10 @@ class InvitationPreviewRequest(RequestModel):
 
 
 class InvitedGuest(Person):
+    other_partners: list[InvolvedPartner]
+    """The other invitees' partners, and those that are, were or are invited in the project."""
     other_partner_names: list[str]
-    """The partners, other than this guest's own, whose people can read the event."""
+    """The names of `otherPartners`."""
 
 
 class InvitationPreview(ApiModel):

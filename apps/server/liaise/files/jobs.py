@@ -6,7 +6,6 @@ from pathlib import Path
 
 from sqlalchemy import and_, delete, exists, or_, select
 
-from liaise.accounts.models import User
 from liaise.avatars.models import Avatar
 from liaise.core.clock import get_current_time
 from liaise.core.database import SessionFactory
@@ -32,15 +31,8 @@ async def delete_abandoned_rows(session_factory: SessionFactory) -> None:
         .where(FileItem.message_id.is_(None), or_(is_unfinished, is_unsent))
         .with_for_update(skip_locked=True)
     )
-    user_ids = (
-        select(Avatar.user_id)
-        .join(User, User.id == Avatar.user_id)
-        .where(User.avatar_url.is_(None))
-        .with_for_update(skip_locked=True)
-    )
     async with session_factory.begin() as session:
         await session.execute(delete(FileItem).where(FileItem.id.in_(file_ids)))
-        await session.execute(delete(Avatar).where(Avatar.user_id.in_(user_ids)))
 
 
 async def delete_blob_batch(session_factory: SessionFactory, storage_directory: Path) -> int:

@@ -1,19 +1,16 @@
 """Streams the `file` field of a multipart body. Starlette's parser would spool it first."""
 
 from collections.abc import AsyncIterator
-from typing import Annotated, Any
+from typing import Any
 
-from fastapi import Depends, Request
+from fastapi import Request
 from python_multipart import MultipartParser
 from python_multipart.exceptions import FormParserError
 from python_multipart.multipart import parse_options_header
 from starlette.requests import ClientDisconnect
 
-from liaise.access.authentication import BearerCredentials, Identity, authenticate_request
 from liaise.core.body_limit import set_body_limit
-from liaise.core.database import AppSessionFactory
 from liaise.core.errors import ApiError, InvalidFieldError
-from liaise.core.settings import AppSettings
 
 # The allowance for boundaries and part headers.
 MAX_ENVELOPE_BYTES = 64 * 1024
@@ -34,17 +31,6 @@ MULTIPART_OPENAPI: dict[str, Any] = {
         },
     }
 }
-
-
-async def authenticate_upload(
-    session_factory: AppSessionFactory, settings: AppSettings, credentials: BearerCredentials
-) -> Identity:
-    async with session_factory.begin() as session:
-        return await authenticate_request(session, settings, credentials)
-
-
-# Unlike CurrentIdentity, it holds no database connection while the body is received.
-UploadIdentity = Annotated[Identity, Depends(authenticate_upload)]
 
 
 class FileFieldParser:

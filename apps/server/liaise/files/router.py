@@ -3,6 +3,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query, Request, Response
 
+from liaise.access.authentication import DetachedIdentity
 from liaise.access.principal import Principal, create_principal_dependency
 from liaise.access.projects import ProjectPrincipal
 from liaise.core.database import RequestSession
@@ -14,7 +15,6 @@ from liaise.files.downloads import CONTENT_OPENAPI
 from liaise.files.models import FileItem
 from liaise.files.multipart import (
     MULTIPART_OPENAPI,
-    UploadIdentity,
     read_image_field,
     stream_file_field,
 )
@@ -56,7 +56,7 @@ async def create_file(
 
 @router.put("/files/{id}/content", openapi_extra=MULTIPART_OPENAPI)
 async def upload_file_content(
-    file_id: PathId, request: Request, storage: AppStorage, identity: UploadIdentity
+    file_id: PathId, request: Request, storage: AppStorage, identity: DetachedIdentity
 ) -> FileResponse:
     """Repeat it to retry. Content never changes once the status is ready."""
     stream_content = partial(stream_file_field, request)
@@ -86,7 +86,7 @@ async def download_thumbnail(
 
 @router.put("/files/{id}/thumbnail", openapi_extra=MULTIPART_OPENAPI)
 async def upload_thumbnail(
-    file_id: PathId, request: Request, storage: AppStorage, identity: UploadIdentity
+    file_id: PathId, request: Request, storage: AppStorage, identity: DetachedIdentity
 ) -> FileResponse:
     """Set the poster of a video. For an attachment, call it before sending the message."""
     read_content = partial(read_image_field, request)

@@ -36,7 +36,10 @@ class SharedHistory(ApiModel):
 
     task_count: int
     file_count: int
+    """Shared uploads, and the attachments of the project's channel."""
     event_count: int
+    note_count: int
+    message_count: int
 
 
 class ProjectGuestPreview(ApiModel):

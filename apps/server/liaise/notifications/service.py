@@ -120,3 +120,13 @@ async def delete_workspace_notifications(
 ) -> None:
     """Call it when `user_id` leaves the workspace, so that rejoining restores nothing."""
     await session.execute(delete(Notification).where(match_recipient(user_id, workspace_id)))
+
+
+async def delete_unreadable_notifications(
+    session: AsyncSession, workspace_id: UUID, user_id: UUID
+) -> None:
+    """Call it after `user_id` has left a project or a channel, for the same reason."""
+    is_own = match_recipient(user_id, workspace_id)
+    readable = select_readable_notifications(READABLE_SOURCE).where(is_own)
+    readable_ids = readable.with_only_columns(Notification.id).correlate(None)
+    await session.execute(delete(Notification).where(is_own, Notification.id.not_in(readable_ids)))

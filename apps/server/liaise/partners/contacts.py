@@ -9,6 +9,7 @@ from liaise.access.rows import get_row
 from liaise.core.errors import InvalidFieldError
 from liaise.core.models import apply_changes
 from liaise.core.pagination import Page, PageQuery, fetch_page
+from liaise.partners.guest_links import link_guest_contacts
 from liaise.partners.models import PartnerContact
 from liaise.partners.schemas import ContactCreate, ContactResponse, ContactUpdate
 from liaise.realtime.publisher import publish_staff_change
@@ -50,6 +51,7 @@ async def create_contact(
         **body.model_dump(by_alias=False),
     )
     session.add(contact)
+    await link_guest_contacts(session, principal.workspace_id, contact.email)
     await publish_staff_change(session, "partner", partner_id, principal.workspace_id)
     return await get_contact(session, principal, contact.id)
 
@@ -65,6 +67,8 @@ async def update_contact(
             raise InvalidFieldError("email", "contact_linked", reason)
         await validate_unused_email(session, contact.partner_id, body.email)
     apply_changes(contact, changes)
+    if contact.user_id is None:
+        await link_guest_contacts(session, principal.workspace_id, contact.email)
     await publish_staff_change(session, "partner", contact.partner_id, principal.workspace_id)
 
 

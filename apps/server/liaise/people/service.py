@@ -92,14 +92,20 @@ async def list_members(
     return await fetch_member_page(session, principal, select_readable_members(principal), query)
 
 
+async def find_active_membership(
+    session: AsyncSession, principal: Principal, user_id: UUID, lock: bool = False
+) -> Membership | None:
+    statement = select_readable_members(principal).where(Membership.user_id == user_id)
+    if lock:
+        statement = statement.with_for_update(of=Membership, key_share=True)
+    return await session.scalar(statement)
+
+
 async def get_membership(
     session: AsyncSession, principal: Principal, user_id: UUID, lock: bool = False
 ) -> Membership:
     """Fetch the membership of the person that a path names, or answer 404."""
-    statement = select_readable_members(principal).where(Membership.user_id == user_id)
-    if lock:
-        statement = statement.with_for_update(of=Membership, key_share=True)
-    membership = await session.scalar(statement)
+    membership = await find_active_membership(session, principal, user_id, lock)
     if membership is None:
         raise NotFoundError(Membership, user_id)
     return membership

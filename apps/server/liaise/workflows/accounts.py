@@ -12,11 +12,13 @@ from liaise.accounts.models import User
 from liaise.accounts.passwords import hash_password
 from liaise.accounts.schemas import AuthResponse, SignUpRequest
 from liaise.accounts.service import anonymize_user, insert_user
+from liaise.avatars.models import Avatar
 from liaise.core.database import SessionFactory
 from liaise.core.errors import ConflictError, ForbiddenError
 from liaise.core.settings import Settings, SignupMode
 from liaise.invites.models import Invite, InviteStatus
 from liaise.invites.recipients import get_usable_invite, require_recipient
+from liaise.notifications.models import DisabledNotificationKind
 from liaise.workflows.member_removal import end_membership
 from liaise.workflows.workspaces import erase_workspace
 from liaise.workspaces.models import Membership, MembershipStatus, Role, Workspace
@@ -59,6 +61,7 @@ async def erase_unshared_workspace(session: AsyncSession, owner: Principal) -> N
 
 
 async def delete_account(session: AsyncSession, verified_user: User) -> None:
+    """Memberships remain with status=removed, because messages name their authors by them."""
     user = await lock_verified_user(session, verified_user)
     for membership in await lock_memberships(session, user.id):
         if membership.role is Role.OWNER:
@@ -70,4 +73,6 @@ async def delete_account(session: AsyncSession, verified_user: User) -> None:
     await session.execute(
         delete(Invite).where(Invite.email == user.email, Invite.status != InviteStatus.PENDING)
     )
+    for model in (Avatar, DisabledNotificationKind):
+        await session.execute(delete(model).where(model.user_id == user.id))
     await anonymize_user(session, user)

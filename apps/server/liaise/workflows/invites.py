@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,10 +11,10 @@ from liaise.accounts.service import get_account
 from liaise.core.errors import ForbiddenError
 from liaise.invites.models import Invite, InviteProject, InviteStatus
 from liaise.invites.recipients import close_invite
+from liaise.partners.guest_links import link_guest_contacts
 from liaise.partners.models import PartnerContact
 from liaise.projects.models import Project, ProjectType
 from liaise.projects.roster import insert_project_member
-from liaise.realtime.publisher import publish_staff_change
 from liaise.workflows.members import promote_guest
 from liaise.workspaces.memberships import publish_member_change
 from liaise.workspaces.models import Membership, MembershipStatus, Role
@@ -83,16 +83,7 @@ async def link_contacts(session: AsyncSession, invite: Invite, account: AccountR
             )
             .on_conflict_do_nothing()
         )
-    partner_ids = await session.scalars(
-        update(PartnerContact)
-        .where(
-            PartnerContact.workspace_id == invite.workspace_id, PartnerContact.email == invite.email
-        )
-        .values(user_id=account.id)
-        .returning(PartnerContact.partner_id)
-    )
-    for partner_id in partner_ids:
-        await publish_staff_change(session, "partner", partner_id, invite.workspace_id)
+    await link_guest_contacts(session, invite.workspace_id, invite.email)
 
 
 async def accept_invite(

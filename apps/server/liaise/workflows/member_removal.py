@@ -6,22 +6,26 @@ from uuid import UUID
 from sqlalchemy import delete, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from liaise.channels.models import Channel, ChannelMember
-from liaise.events.models import Event
+from liaise.channels.models import ChannelMember
+from liaise.channels.roster import (
+    list_joined_channels,
+    publish_channel_change,
+    record_channel_partners,
+)
+from liaise.events.invitations import remove_user_from_events
 from liaise.invites.models import Invite
 from liaise.invites.service import match_recipient, revoke_invites
+from liaise.notes.service import remove_user_from_notes
+from liaise.notifications.service import delete_workspace_notifications
 from liaise.partners.models import PartnerContact
 from liaise.projects.models import Project, ProjectMember
 from liaise.projects.roster import delete_project_member
 from liaise.realtime.publisher import (
-    Audience,
-    EntityChange,
     publish_access_loss,
-    publish_change,
     publish_staff_change,
 )
 from liaise.tasks.models import Task
-from liaise.workflows.projects import unassign_open_tasks, unfollow_events
+from liaise.workflows.projects import unassign_open_tasks
 from liaise.workspaces.memberships import publish_member_change
 from liaise.workspaces.models import Membership, MembershipStatus
 
@@ -48,20 +52,14 @@ async def leave_projects(session: AsyncSession, membership: Membership) -> None:
 
 
 async def leave_channels(session: AsyncSession, membership: Membership) -> None:
-    workspace_id = membership.workspace_id
-    channel_ids = await session.scalars(
-        delete(ChannelMember)
-        .where(
-            ChannelMember.user_id == membership.user_id,
-            ChannelMember.channel_id.in_(
-                select(Channel.id).where(Channel.workspace_id == workspace_id)
-            ),
+    """Call it before `unlink_contacts`, while the partners of a guest are still known."""
+    user_id = membership.user_id
+    for channel in await list_joined_channels(session, membership):
+        await record_channel_partners(session, channel, [user_id])
+        await session.execute(
+            delete(ChannelMember).filter_by(channel_id=channel.id, user_id=user_id)
         )
-        .returning(ChannelMember.channel_id)
-    )
-    for channel_id in channel_ids:
-        change = EntityChange(entity="channel", id=channel_id, workspace_id=workspace_id)
-        await publish_change(session, Audience(members_of_channel_id=channel_id), change)
+        await publish_channel_change(session, channel)
 
 
 async def unlink_contacts(session: AsyncSession, membership: Membership) -> None:
@@ -95,7 +93,9 @@ async def end_membership(session: AsyncSession, membership: Membership) -> None:
 
     await leave_projects(session, membership)
     await leave_channels(session, membership)
-    await unfollow_events(session, user_id, Event.workspace_id == workspace_id)
+    await remove_user_from_events(session, workspace_id, user_id)
+    await remove_user_from_notes(session, workspace_id, user_id)
+    await delete_workspace_notifications(session, workspace_id, user_id)
     await unlink_contacts(session, membership)
     await revoke_related_invites(session, membership)
     await unassign_open_tasks(session, user_id, Task.workspace_id == workspace_id)

@@ -1,12 +1,14 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.access.principal import Principal, require_permission
 from liaise.access.projects import can_manage_project
-from liaise.events.models import Event, EventFollower
+from liaise.events.invitations import remove_user_from_events
 from liaise.invites.service import withdraw_project_invite
+from liaise.notes.service import remove_user_from_notes
+from liaise.notifications.service import delete_unreadable_notifications
 from liaise.projects.locking import lock_project
 from liaise.projects.models import ProjectMember
 from liaise.projects.roster import (
@@ -31,20 +33,12 @@ async def unassign_open_tasks(
     )
 
 
-async def unfollow_events(session: AsyncSession, user_id: UUID, scope: ColumnElement[bool]) -> None:
-    await session.execute(
-        delete(EventFollower).where(
-            EventFollower.user_id == user_id,
-            EventFollower.event_id.in_(select(Event.id).where(scope)),
-        )
-    )
-
-
 async def remove_project_member(
     session: AsyncSession, principal: Principal, project_id: UUID, user_id: UUID
 ) -> None:
     """Take `user_id` off the roster and unassign their open tasks in the project.
 
+    Staff still read the project afterwards, so they keep its events and notes.
     This is allowed in an archived project, so that access can always be revoked.
     """
     project, membership = await lock_roster(session, principal, project_id, user_id)
@@ -53,8 +47,10 @@ async def remove_project_member(
     await unassign_open_tasks(session, user_id, Task.project_id == project_id)
     await withdraw_project_invite(session, project, user_id)
     if membership.role is Role.GUEST:
-        await unfollow_events(session, user_id, Event.project_id == project_id)
+        await remove_user_from_events(session, project.workspace_id, user_id, project_id)
+        await remove_user_from_notes(session, project.workspace_id, user_id, project_id)
     await delete_project_member(session, project, user_id)
+    await delete_unreadable_notifications(session, project.workspace_id, user_id)
 
 
 async def delete_project(
