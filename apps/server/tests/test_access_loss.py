@@ -1,15 +1,33 @@
 """Rejoining restores nothing, and a member who becomes a guest keeps only the chosen projects."""
 
-import pytest
-from sqlalchemy import select
+import asyncio
+from uuid import UUID
 
+import pytest
+from sqlalchemy import select, text
+
+from liaise.access.principal import Principal
 from liaise.notifications.models import DisabledNotificationKind, Notification
+from liaise.people.schemas import MemberUpdate
+from liaise.workflows.members import change_role
+from liaise.workspaces.models import Role
 from tests.support.actor import parse_success
-from tests.support.calendar import create_event, create_note, read_notification_kinds
+from tests.support.calendar import (
+    create_event,
+    create_note,
+    format_time_range,
+    get_time_in,
+    read_notification_kinds,
+)
 from tests.support.chat import create_group, open_private_channel, send_attachment, send_message
 from tests.support.factory import PASSWORD
 from tests.support.invites import join_by_invite
 from tests.support.sockets import connect_socket
+
+SELECT_IS_BLOCKING = text(
+    "SELECT count(*) > 0 FROM pg_locks "
+    "WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+)
 
 
 @pytest.fixture(params=["rejoin", "change_to_guest"])
@@ -125,3 +143,23 @@ async def test_remote_sign_out_closes_that_devices_socket_only(app, client, memb
             await member.delete(f"/account/auth-sessions/{auth_session['id']}")
             assert await revoked_socket.receive_close_code() == 4401
             assert await socket.drain_frames() == []
+
+
+@pytest.mark.parametrize("collection", ["events", "notes", "channels"])
+async def test_row_created_during_a_change_to_guest_is_not_kept(
+    session_factory, owner, member, collection
+):
+    body = {
+        "events": {"title": "Review", **format_time_range(get_time_in(20))},
+        "notes": {"visibility": "shared"},
+        "channels": {"kind": "group", "name": "Team", "memberIds": [owner.id]},
+    }[collection]
+    path = f"{member.workspace_path}/{collection}"
+    principal = Principal(UUID(owner.id), UUID(owner.workspace_id), Role.OWNER)
+    async with session_factory.begin() as session:
+        await change_role(session, principal, UUID(member.id), MemberUpdate(role=Role.GUEST))
+        request = asyncio.create_task(member.post(path, **body))
+        while not request.done() and not await session.scalar(SELECT_IS_BLOCKING):
+            continue
+    assert (await request).status_code == 403
+    assert await member.read_items(path) == []

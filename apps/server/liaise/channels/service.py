@@ -28,7 +28,12 @@ from liaise.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from liaise.core.pagination import Page
 from liaise.notifications.service import delete_unreadable_notifications
 from liaise.people.schemas import MemberQuery, MemberResponse
-from liaise.people.service import fetch_member_page, find_active_membership, get_referenced_members
+from liaise.people.service import (
+    fetch_member_page,
+    find_active_membership,
+    get_referenced_members,
+    lock_own_membership,
+)
 from liaise.realtime.publisher import Audience, publish_access_loss
 from liaise.workspaces.models import Membership, Role
 
@@ -43,6 +48,7 @@ async def create_group_channel(
     require_staff_role(principal, "create a group channel")
     if body.name is None:
         raise InvalidFieldError("name", "missing", "required for kind=group.")
+    await lock_own_membership(session, principal)
     user_ids = list({principal.user_id, *body.member_ids})
     await get_referenced_members(session, principal, user_ids, "member_ids")
     channel = Channel(

@@ -21,6 +21,7 @@ from liaise.events.reminders import schedule_reminder
 from liaise.events.schemas import EventCreate, EventResponse, EventUpdate
 from liaise.notifications.creation import expire_alerts, notify_users
 from liaise.notifications.models import NotificationKind
+from liaise.people.service import lock_own_membership
 from liaise.projects.items import get_optional_project, lock_item, publish_item_change
 
 PLAIN_FIELDS = {"title", "starts_at", "ends_at", "location", "reminder_minutes"}
@@ -47,6 +48,7 @@ async def create_event(
     session: AsyncSession, principal: Principal, body: EventCreate
 ) -> EventResponse:
     project = await get_optional_project(session, principal, body.project_id, "project_id")
+    await lock_own_membership(session, principal)
     event = Event(
         id=body.id,
         workspace_id=principal.workspace_id,

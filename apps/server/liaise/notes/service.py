@@ -22,7 +22,7 @@ from liaise.events.models import Event
 from liaise.notes.listing import get_note, select_attendee_ids
 from liaise.notes.models import MeetingNote, NoteAttendee, NoteSave
 from liaise.notes.schemas import NoteCreate, NoteResponse, NoteUpdate
-from liaise.people.service import get_referenced_members, load_people
+from liaise.people.service import get_referenced_members, load_people, lock_own_membership
 from liaise.projects.items import get_optional_project, lock_item, publish_item_change
 from liaise.projects.models import Project
 
@@ -77,6 +77,7 @@ async def create_note(
     session: AsyncSession, principal: Principal, body: NoteCreate
 ) -> NoteResponse:
     project = await get_optional_project(session, principal, body.project_id, "project_id")
+    await lock_own_membership(session, principal)
     default_visibility = Visibility.STAFF_ONLY if principal.is_staff else Visibility.SHARED
     note = MeetingNote(
         id=body.id,

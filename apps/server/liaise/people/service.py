@@ -1,6 +1,7 @@
 """Reads the people of a workspace, as far as the principal may know them."""
 
 from collections.abc import Iterable, Sequence
+from dataclasses import replace
 from typing import Any
 from uuid import UUID
 
@@ -9,14 +10,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.access.partners import select_readable_contacts
 from liaise.access.people import select_readable_members, select_readable_people
-from liaise.access.principal import Principal
+from liaise.access.principal import Principal, require_staff_role
 from liaise.accounts.models import User
 from liaise.core.errors import InvalidFieldError, NotFoundError
 from liaise.core.pagination import Page, fetch_page
 from liaise.core.text_search import match_text
 from liaise.partners.models import Partner, PartnerContact
 from liaise.people.schemas import MemberQuery, MemberResponse, Person
-from liaise.workspaces.models import Membership
+from liaise.workspaces.models import Membership, Workspace
 
 
 def select_person_columns(memberships: Select[Membership]) -> Select[*tuple[Any, ...]]:
@@ -117,3 +118,19 @@ async def get_member(session: AsyncSession, principal: Principal, user_id: UUID)
     if row is None:
         raise NotFoundError(Membership, user_id)
     return MemberResponse.model_validate(row)
+
+
+async def lock_own_membership(session: AsyncSession, principal: Principal) -> None:
+    """Call it before creating a row that grants its creator access.
+
+    A concurrent removal or change to guest then either waits and revokes that access too, or
+    has finished, and this request is refused.
+    """
+    statement = select_readable_members(principal).where(Membership.user_id == principal.user_id)
+    role = await session.scalar(
+        statement.with_only_columns(Membership.role).with_for_update(of=Membership, read=True)
+    )
+    if role is None:
+        raise NotFoundError(Workspace, principal.workspace_id)
+    if principal.is_staff:
+        require_staff_role(replace(principal, role=role), "finish a request that began as staff")

@@ -1,6 +1,8 @@
 import httpx
 import pytest
 
+from dev.fake_push_sender import FakePushSender
+from liaise.notifications.jobs import push_notifications
 from tests.access.entries import MODULES
 from tests.access.scenario import Scenario
 from tests.access.snapshots import clear_database, restore_snapshot, take_snapshot
@@ -16,6 +18,7 @@ async def populated_scenario(app, settings):
     async with httpx.AsyncClient(transport=transport, base_url="http://liaise.test") as client:
         scenario = Scenario(Factory(client, session_factory, settings), app.openapi())
         await scenario.populate(MODULES)
+        await push_notifications(session_factory, FakePushSender())
         yield scenario, await take_snapshot(session_factory)
 
 

@@ -55,6 +55,8 @@ class Entry:
     query: dict | Callable = field(default_factory=dict)
     options: dict = field(default_factory=dict)
     """Further arguments for httpx, such as `files`."""
+    path_values: tuple[str, ...] = ()
+    """The path parameters that follow the rows and are not ids."""
 
     def list_row_names(self):
         return [self.row_names] if isinstance(self.row_names, str) else list(self.row_names)

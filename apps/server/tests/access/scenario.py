@@ -97,11 +97,17 @@ class Scenario:
         sender = self.factory.client if role == "anonymous" else getattr(self, role)
         return await sender.request(
             method,
-            re.sub(r"\{\w+\}", "{}", template).format(*path_ids),
+            re.sub(r"\{\w+\}", "{}", template).format(*path_ids, *entry.path_values),
             json=self.resolve_value(entry.body),
             params=self.resolve_value(entry.query) | query,
             **entry.options,
         )
+
+    def list_leaks(self, text, known_text=""):
+        """Return the markers and hidden ids in `text`, except the ids in `known_text`."""
+        text = text.lower()
+        ids = [row_id for row_id in self.hidden_ids if row_id in text and row_id not in known_text]
+        return re.findall(rf"{MARKER_PREFIX}[\w-]*", text) + ids
 
     def resolve_value(self, value):
         return value(self) if callable(value) else value

@@ -1,5 +1,3 @@
-import re
-
 import pytest
 
 from tests.access.entries import ENTRIES
@@ -9,13 +7,7 @@ from tests.access.scenario import MARKER_PREFIX
 def list_leaks(scenario, response):
     """An error repeats the ids of its request, which the caller already knows."""
     request_text = f"{response.request.url} {response.request.read()}"
-    response_text = f"{response.headers.multi_items()} {response.text}".lower()
-    leaked_ids = [
-        row_id
-        for row_id in scenario.hidden_ids
-        if row_id in response_text and row_id not in request_text
-    ]
-    return re.findall(rf"{MARKER_PREFIX}[\w-]*", response_text) + leaked_ids
+    return scenario.list_leaks(f"{response.headers.multi_items()} {response.text}", request_text)
 
 
 @pytest.mark.parametrize("entry", ENTRIES, ids=str)

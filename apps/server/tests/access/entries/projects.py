@@ -42,6 +42,7 @@ ENTRIES = [
         "shared_project",
         {"confirmationName": "Spring launch"},
     ),
+    Entry("updateProject", allow_staff(200, 404), "internal_project", {"name": "Renamed"}),
     Entry("addProjectMember", STAFF_EDITS, ("shared_project", "outside_guest")),
     Entry("removeProjectMember", STAFF_EDITS, ("shared_project", "member")),
 ]

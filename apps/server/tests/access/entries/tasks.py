@@ -45,6 +45,13 @@ ENTRIES = [
     Entry("updateTask", allow_project(200), "assigned_task", {"status": "done"}),
     Entry("updateTask", allow_project(200), "guest_task", {"title": "Renamed"}),
     Entry("updateTask", allow_staff(200, 404), "staff_task", {"visibility": "shared"}),
+    Entry("updateTask", allow_staff(200, 404), "staff_task", {"title": "Renamed"}),
+    Entry(
+        "updateTask",
+        Statuses(404, 403, 200, 200),
+        "assigned_task",
+        lambda scenario: {"projectId": scenario.ids["rival_project"]},
+    ),
     Entry("deleteTask", Statuses(404, 403, 403, 204), "shared_task"),
     Entry("deleteTask", Statuses(404, 204, 403, 204), "guest_task"),
     Entry("deleteTask", allow_owner(204, 404), "staff_task"),
