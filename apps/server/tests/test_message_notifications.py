@@ -91,3 +91,15 @@ async def test_alert_of_a_4000_emoji_message_reaches_only_the_recipients_socket(
         [frame] = await socket.drain_frames("notification.new")
         assert frame["data"]["sourceId"] == message["id"]
         assert await guest_socket.drain_frames() == []
+
+
+async def test_only_the_latest_pending_message_of_each_group_is_pushed(
+    session_factory, owner, member, channel_id
+):
+    await send_message(owner, await create_group(owner, member), "Other")
+    for body in "AB":
+        await send_message(owner, channel_id, body)
+    pushes = await collect_pushes(session_factory, "group_message")
+    bodies = [push.context.alert.body for push in pushes]
+    assert bodies == ["Olivia Owner: Other", "Olivia Owner: B"]
+    assert len(await read_notification_kinds(member)) == 3

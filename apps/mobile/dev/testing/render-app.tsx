@@ -65,7 +65,8 @@ const getLast = <Item,>(items: Item[]) => items[items.length - 1] as Item
 /** Presses the last control that matches, which is the one in an open sheet or the top screen. */
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
   const matches = await screen.findAllByRole(role, { name })
-  await act(async () => fireEvent.press(getLast(matches)))
+  // The handler's promise is not awaited: it can be waiting for a later press, such as a confirmation.
+  await act(async () => void fireEvent.press(getLast(matches)))
 }
 
 export async function fill(label: string, text: string): Promise<void> {

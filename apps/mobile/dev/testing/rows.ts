@@ -91,6 +91,8 @@ export const buildTask = defineBuilder<Schemas['TaskResponse']>(() => ({
   completedAt: null,
   createdAt: CREATED_AT,
   sourceNoteId: null,
+  sourceMessageId: null,
+  sourceChannelId: null,
   canEdit: true,
   canChangeStatus: true,
   canDelete: true,

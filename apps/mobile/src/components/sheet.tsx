@@ -82,7 +82,7 @@ function SheetModal({ isOpen, onClose, title, isTall, hasOwnGestures, children }
         </View>
       )}
       {children}
-      <View style={{ height: insets.bottom + spacing.xs }} />
+      <View style={{ height: Math.max(insets.bottom, spacing.sm) }} />
     </View>
   )
 

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { IconButton, Screen, TabHeader, Text, Touchable } from '../components'
 import { PartnerList } from '../features/partners/partner-list'
 import { ProjectList } from '../features/projects/project-list'
@@ -11,11 +11,14 @@ import { useAppNavigation } from '../lib/navigation'
 import { size, spacing } from '../theme'
 
 const LIST_NAMES = ['projects', 'partners'] as const
+// On a narrower screen both titles do not fit beside the button at headline size.
+const MIN_HEADLINE_WIDTH = 360
 
 type ListName = (typeof LIST_NAMES)[number]
 
 function ListSwitch({ value, onChange }: { value: ListName; onChange(value: ListName): void }) {
   const { t } = useTranslation()
+  const variant = useWindowDimensions().width < MIN_HEADLINE_WIDTH ? 'title' : 'headline'
   return (
     <View role="radiogroup" style={styles.titles}>
       {LIST_NAMES.map((name) => (
@@ -30,7 +33,7 @@ function ListSwitch({ value, onChange }: { value: ListName; onChange(value: List
           style={styles.title}
         >
           <Text
-            variant="headline"
+            variant={variant}
             color={name === value ? 'text' : 'muted'}
             numberOfLines={1}
             adjustsFontSizeToFit

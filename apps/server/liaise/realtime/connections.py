@@ -47,9 +47,24 @@ class Connection:
             self.close_code.set_result(code)
 
 
+@contextmanager
+def index_connection(
+    index: dict[UUID, set[Connection]], key: UUID, connection: Connection
+) -> Iterator[None]:
+    connections = index.setdefault(key, set())
+    connections.add(connection)
+    try:
+        yield
+    finally:
+        connections.remove(connection)
+        if not connections:
+            del index[key]
+
+
 class ConnectionRegistry:
     def __init__(self) -> None:
         self.connections_by_user_id: dict[UUID, set[Connection]] = {}
+        self.connections_by_auth_session_id: dict[UUID, set[Connection]] = {}
         self.listening_event = asyncio.Event()
 
     @contextmanager
@@ -57,14 +72,13 @@ class ConnectionRegistry:
         connection = Connection(identity)
         if not self.listening_event.is_set():
             connection.request_close(CloseCode.TRY_AGAIN_LATER)
-        connections = self.connections_by_user_id.setdefault(identity.user_id, set())
-        connections.add(connection)
-        try:
+        with (
+            index_connection(self.connections_by_user_id, identity.user_id, connection),
+            index_connection(
+                self.connections_by_auth_session_id, identity.auth_session_id, connection
+            ),
+        ):
             yield connection
-        finally:
-            connections.remove(connection)
-            if not connections:
-                del self.connections_by_user_id[identity.user_id]
 
     def find_user_connections(self, user_ids: Iterable[UUID]) -> set[Connection]:
         return {
@@ -74,11 +88,7 @@ class ConnectionRegistry:
         }
 
     def find_auth_session_connections(self, auth_session_id: UUID) -> set[Connection]:
-        return {
-            connection
-            for connection in self.find_user_connections(self.connections_by_user_id)
-            if connection.identity.auth_session_id == auth_session_id
-        }
+        return set(self.connections_by_auth_session_id.get(auth_session_id, ()))
 
     def close_all_connections(self) -> None:
         for connection in self.find_user_connections(self.connections_by_user_id):

@@ -18,12 +18,18 @@ type Weeks = PersonalDashboard['completedByWeek']
 function WeeklyChart({ counts, width }: { counts: number[]; width: number }) {
   const { colors } = useTheme()
   const inset = POINT_RADIUS + 1
+  const maxCount = Math.max(...counts, 1)
+  // The chart clips at its baseline, so the line is raised to keep a point at zero whole.
+  const offset = maxCount / 10
   return (
     <LineChart
-      data={counts.map((value, index) => ({ value, hideDataPoint: index < counts.length - 1 }))}
+      data={counts.map((value, index) => ({
+        value: value + offset,
+        hideDataPoint: index < counts.length - 1,
+      }))}
       width={width}
       height={CHART_HEIGHT}
-      maxValue={Math.max(...counts, 1)}
+      maxValue={maxCount + offset}
       spacing={(width - 2 * inset) / (counts.length - 1)}
       initialSpacing={inset}
       endSpacing={0}
@@ -104,6 +110,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  chart: { height: CHART_HEIGHT + spacing.xl, pointerEvents: 'none' },
+  chart: { height: CHART_HEIGHT + spacing.md, pointerEvents: 'none' },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
 })

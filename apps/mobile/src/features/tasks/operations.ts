@@ -7,7 +7,7 @@ import { cacheTask, evictTask } from './cache'
 import type { Task } from './task'
 
 export type TaskChanges = Schemas['TaskUpdate']
-export type TaskSource = Pick<Schemas['TaskCreate'], 'sourceNoteId'>
+export type TaskSource = Pick<Schemas['TaskCreate'], 'sourceNoteId' | 'sourceMessageId'>
 
 /** The fields of a task that a write can set. */
 export function getWritableFields(task: Task) {

@@ -10,7 +10,12 @@ import { STATUS_ICONS, STATUS_TONES } from './task-status'
 
 const ACTION_WIDTH = 72
 
-type Props = { task: Task; onChange(status: TaskStatus): void; children: ReactNode }
+type Props = {
+  task: Task
+  onChange(status: TaskStatus): void
+  /** While the actions are revealed, the row must not react to presses. */
+  children(isRevealed: boolean): ReactNode
+}
 
 /** A swipe to the left reveals the two other statuses. */
 export function StatusSwipe({ task, onChange, children }: Props) {
@@ -55,7 +60,7 @@ export function StatusSwipe({ task, onChange, children }: Props) {
       onSwipeableClose={() => setIsRevealed(false)}
       childrenContainerStyle={styles.row}
     >
-      {children}
+      {children(isRevealed)}
     </Swipeable>
   )
 }

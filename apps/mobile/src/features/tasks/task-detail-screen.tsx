@@ -113,14 +113,16 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<'TaskDetail'
   return (
     <Screen header={<Header title={t('tasks.title')} actions={actions} />}>
       <ScrollContent>
-        <Text role="heading" variant="title" selectable>
-          {task.title}
-        </Text>
-        <View style={styles.badges}>
+        <View style={styles.heading}>
+          <Text role="heading" variant="title" selectable style={styles.title}>
+            {task.title}
+          </Text>
           {task.completedAt ? (
             <Badge label={formatCompletedAt(task.completedAt)} tone="success" icon={CircleCheck} />
           ) : (
-            <Badge label={t(`tasks.statuses.${task.status}`)} tone={STATUS_TONES[task.status]} />
+            !task.canChangeStatus && (
+              <Badge label={t(`tasks.statuses.${task.status}`)} tone={STATUS_TONES[task.status]} />
+            )
           )}
           <VisibilityBadge visibility={task.visibility} />
           <SyncBadge state={task.syncState} />
@@ -145,5 +147,11 @@ export function TaskDetailScreen({ route, navigation }: ScreenProps<'TaskDetail'
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.tight,
+    paddingHorizontal: spacing.xs,
+  },
+  title: { width: '100%' },
 })

@@ -85,6 +85,8 @@ export function buildTask(base: Task | TaskIdentity, { project, ...values }: Tas
     completedAt: null,
     createdAt: new Date().toISOString(),
     sourceNoteId: null,
+    sourceMessageId: null,
+    sourceChannelId: null,
     canEdit: true,
     canChangeStatus: true,
     canDelete: true,

@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Avatar, Icon, Row, SyncBadge, Text, Touchable, VisibilityBadge } from '../../components'
+import {
+  Avatar,
+  GuestBadge,
+  Icon,
+  SyncBadge,
+  Text,
+  Touchable,
+  VisibilityBadge,
+} from '../../components'
 import { playSuccessHaptic } from '../../lib/haptics'
 import { useAppNavigation } from '../../lib/navigation'
 import { joinCaption } from '../../lib/text'
@@ -24,10 +32,10 @@ export function TaskRow({ task, showsProject, showsVisibility }: Props) {
   const navigation = useAppNavigation()
   const writer = useTaskWriter()
   const isDone = task.status === 'done'
+  const assignee = showsProject ? null : task.assignee
   const details = joinCaption(
     !isDone && task.priority !== 'normal' && t(`tasks.priorities.${task.priority}`),
     showsProject && task.projectName,
-    !showsProject && task.assignee?.role === 'guest' && t('common.roles.guest'),
   )
 
   function changeStatus(status: TaskStatus) {
@@ -38,41 +46,44 @@ export function TaskRow({ task, showsProject, showsVisibility }: Props) {
   return (
     // The key keeps a recycled list cell from staying swiped open for another task.
     <StatusSwipe key={task.id} task={task} onChange={changeStatus}>
-      <View style={styles.row}>
-        <Touchable
-          role="checkbox"
-          aria-label={task.title}
-          aria-checked={task.status === 'in_progress' ? 'mixed' : isDone}
-          disabled={!task.canChangeStatus}
-          onPress={() => changeStatus(isDone ? 'todo' : 'done')}
-          style={styles.checkbox}
-        >
-          <Icon icon={STATUS_ICONS[task.status]} color={STATUS_TONES[task.status]} size="lg" />
-        </Touchable>
-        <Row
-          title={task.title}
-          titleColor={isDone ? 'muted' : 'text'}
-          caption={
-            <>
-              <Text variant="caption" color={isOverdue(task) ? 'danger' : 'muted'}>
-                {task.completedAt ? formatCompletedAt(task.completedAt) : formatDueDate(task)}
+      {(isRevealed) => (
+        <View style={styles.row}>
+          <Touchable
+            role="checkbox"
+            aria-label={task.title}
+            aria-checked={task.status === 'in_progress' ? 'mixed' : isDone}
+            disabled={!task.canChangeStatus}
+            onPress={() => changeStatus(isDone ? 'todo' : 'done')}
+            style={styles.checkbox}
+          >
+            <Icon icon={STATUS_ICONS[task.status]} color={STATUS_TONES[task.status]} size="lg" />
+          </Touchable>
+          <Touchable
+            onPress={
+              isRevealed ? undefined : () => navigation.navigate('TaskDetail', { taskId: task.id })
+            }
+            style={styles.content}
+          >
+            <View style={styles.text}>
+              <Text variant="rowTitle" color={isDone ? 'muted' : 'text'} numberOfLines={2}>
+                {task.title}
               </Text>
-              {details && ` · ${details}`}
-            </>
-          }
-          trailing={
-            <>
-              <View style={styles.badges}>
-                <SyncBadge state={task.syncState} />
+              <View style={styles.details}>
+                <Text variant="caption" color="muted" numberOfLines={1} style={styles.caption}>
+                  <Text variant="caption" color={isOverdue(task) ? 'danger' : 'muted'}>
+                    {task.completedAt ? formatCompletedAt(task.completedAt) : formatDueDate(task)}
+                  </Text>
+                  {details && ` · ${details}`}
+                </Text>
                 {showsVisibility && <VisibilityBadge visibility={task.visibility} />}
+                <SyncBadge state={task.syncState} />
               </View>
-              {!showsProject && task.assignee && <Avatar person={task.assignee} size="sm" />}
-            </>
-          }
-          onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
-          style={styles.content}
-        />
-      </View>
+            </View>
+            {assignee && <GuestBadge person={assignee} />}
+            {assignee && <Avatar person={assignee} size="sm" />}
+          </Touchable>
+        </View>
+      )}
     </StatusSwipe>
   )
 }
@@ -85,6 +96,22 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingLeft: spacing.xs,
   },
-  content: { flex: 1, gap: spacing.sm, paddingLeft: 0 },
-  badges: { maxWidth: '45%', alignItems: 'flex-end', gap: spacing.xs },
+  content: {
+    flex: 1,
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingRight: spacing.lg,
+  },
+  text: { flex: 1, gap: spacing.xxs },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
+  caption: { flexShrink: 1 },
 })

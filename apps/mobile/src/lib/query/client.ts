@@ -2,7 +2,6 @@ import { QueryCache, QueryClient } from '@tanstack/react-query'
 import { hasStatus, isRetryableError } from '../api'
 
 const STALE_TIME_MS = 30_000
-const CACHE_TIME_MS = 14 * 24 * 60 * 60 * 1000
 const MAX_RETRY_COUNT = 2
 
 export const queryClient = new QueryClient({
@@ -15,8 +14,8 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       staleTime: STALE_TIME_MS,
-      // What is evicted from memory is also deleted from the device.
-      gcTime: CACHE_TIME_MS,
+      // Rows stay available offline however old they are. `persistence` bounds what is stored.
+      gcTime: Number.POSITIVE_INFINITY,
       retry: (failureCount, error) => isRetryableError(error) && failureCount < MAX_RETRY_COUNT,
     },
     // Writes that wait for a connection go through the outbox. All others fail at once.

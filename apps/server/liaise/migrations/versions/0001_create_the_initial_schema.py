@@ -913,6 +913,7 @@ def upgrade() -> None:
         sa.Column("visibility", sa.Enum("shared", "staff_only", name="visibility"), nullable=False),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("source_note_id", sa.Uuid(), nullable=True),
+        sa.Column("source_message_id", sa.Uuid(), nullable=True),
         sa.Column(
             "sort_rank",
             sa.BigInteger(),
@@ -930,6 +931,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_tasks_creator_id")),
         sa.ForeignKeyConstraint(
             ["project_id"], ["projects.id"], name=op.f("fk_tasks_project_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["source_message_id"],
+            ["messages.id"],
+            name=op.f("fk_tasks_source_message_id"),
+            ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(
             ["source_note_id"],
@@ -965,6 +972,13 @@ def upgrade() -> None:
         ["project_id", "status", "sort_rank", "created_at", "id"],
         unique=False,
         postgresql_include=["workspace_id", "due_date", "visibility"],
+    )
+    op.create_index(
+        op.f("ix_tasks_source_message_id"),
+        "tasks",
+        ["source_message_id"],
+        unique=False,
+        postgresql_where=sa.text("source_message_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_tasks_source_note_id"),

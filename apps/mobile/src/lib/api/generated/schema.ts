@@ -2623,8 +2623,13 @@ export interface components {
              */
             isFormerMember: boolean;
             /**
+             * Otherpartners
+             * @description The other invitees' partners, and those that are, were or are invited in the project.
+             */
+            otherPartners: components["schemas"]["InvolvedPartner"][];
+            /**
              * Otherpartnernames
-             * @description The partners, other than this guest's own, whose people can read the event.
+             * @description The names of `otherPartners`.
              */
             otherPartnerNames: string[];
         };
@@ -3965,10 +3970,17 @@ export interface components {
         SharedHistory: {
             /** Taskcount */
             taskCount: number;
-            /** Filecount */
+            /**
+             * Filecount
+             * @description Shared uploads, and the attachments of the project's channel.
+             */
             fileCount: number;
             /** Eventcount */
             eventCount: number;
+            /** Notecount */
+            noteCount: number;
+            /** Messagecount */
+            messageCount: number;
         };
         /** SignInRequest */
         SignInRequest: {
@@ -4053,6 +4065,11 @@ export interface components {
              * @description If the project's guests cannot read this note, `visibility` defaults to staff_only.
              */
             sourceNoteId?: string | null;
+            /**
+             * Sourcemessageid
+             * @description Unless this message is in the project's channel, `visibility` defaults to staff_only.
+             */
+            sourceMessageId?: string | null;
         };
         /**
          * TaskPriority
@@ -4108,6 +4125,16 @@ export interface components {
              * @description The note that the task was made from, if the caller may read it.
              */
             sourceNoteId: string | null;
+            /**
+             * Sourcemessageid
+             * @description The message that the task was made from, if it is not deleted and the caller may read it.
+             */
+            sourceMessageId: string | null;
+            /**
+             * Sourcechannelid
+             * @description The channel of `sourceMessageId`.
+             */
+            sourceChannelId: string | null;
             /** Canedit */
             canEdit: boolean;
             /** Canchangestatus */
