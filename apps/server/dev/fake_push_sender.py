@@ -22,3 +22,6 @@ class FakePushSender:
 
     async def send(self, token: str | None, title: str, body: str, context: PushContext) -> None:
         self.pushes.append(RecordedPush(token, title, body, context, get_current_time()))
+
+    async def flush(self) -> None:
+        """`send` buffers nothing."""

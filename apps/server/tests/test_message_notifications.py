@@ -1,4 +1,7 @@
+from datetime import UTC, datetime, timedelta
+
 import pytest
+import time_machine
 
 from liaise.notifications.jobs import push_notifications
 from liaise.notifications.push import WebSocketPushSender
@@ -58,9 +61,16 @@ async def test_disabled_kind_leaves_the_other(
     assert await read_notification_kinds(member) == expected_kinds
 
 
+def travel_minutes(minute_count):
+    return time_machine.travel(datetime.now(UTC) + timedelta(minutes=minute_count), tick=False)
+
+
 async def test_reading_marks_that_channel_up_to_the_message(owner, member, channel_id):
     await send_message(owner, await create_group(owner, member), "Other")
-    messages = [await send_message(owner, channel_id, body) for body in "ABC"]
+    messages = []
+    for minute_count, body in enumerate("ABC"):
+        with travel_minutes(minute_count):
+            messages.append(await send_message(owner, channel_id, body))
     parse_success(await member.put(f"/channels/{channel_id}/read", messageId=messages[1]["id"]))
     unread = await member.read_items("/notifications", unread=True)
     assert list_values(unread, "body") == ["Olivia Owner: C", "Olivia Owner: Other"]
@@ -93,13 +103,17 @@ async def test_alert_of_a_4000_emoji_message_reaches_only_the_recipients_socket(
         assert await guest_socket.drain_frames() == []
 
 
-async def test_only_the_latest_pending_message_of_each_group_is_pushed(
-    session_factory, owner, member, channel_id
-):
-    await send_message(owner, await create_group(owner, member), "Other")
-    for body in "AB":
-        await send_message(owner, channel_id, body)
-    pushes = await collect_pushes(session_factory, "group_message")
-    bodies = [push.context.alert.body for push in pushes]
-    assert bodies == ["Olivia Owner: Other", "Olivia Owner: B"]
-    assert len(await read_notification_kinds(member)) == 3
+async def test_burst_of_group_messages_notifies_once(owner, member, channel_id):
+    with travel_minutes(0):
+        for body in "AB":
+            await send_message(owner, channel_id, body)
+    assert await read_texts(member) == [("Launch team", "Olivia Owner: A")]
+
+
+async def test_group_notifies_again_once_it_has_been_read(owner, member, channel_id):
+    with travel_minutes(0):
+        message = await send_message(owner, channel_id, "A")
+        await member.put(f"/channels/{channel_id}/read", messageId=message["id"])
+        await send_message(owner, channel_id, "B")
+    unread = await member.read_items("/notifications", unread=True)
+    assert list_values(unread, "body") == ["Olivia Owner: B"]

@@ -12,7 +12,7 @@ from liaise.notifications.models import Notification, NotificationKind
 from liaise.notifications.service import mark_matching_read
 from liaise.notifications.settings import match_enabled_kind
 
-KEY_PREFIX = "message:"
+GROUP_ALERT_INTERVAL_SECONDS = 30
 
 # A member who has disabled mentions is notified as any other member is.
 IS_MENTIONED = and_(
@@ -24,12 +24,24 @@ KIND = case(
     (Channel.kind == ChannelKind.PRIVATE, NotificationKind.PRIVATE_MESSAGE.value),
     else_=NotificationKind.GROUP_MESSAGE.value,
 )
+# Unread group messages of one interval share a key, so a burst notifies each member once.
+GROUP_KEY = func.concat_ws(
+    ":",
+    "channel",
+    Channel.id,
+    ChannelMember.last_read_sequence,
+    func.floor(func.date_part("epoch", Message.created_at) / GROUP_ALERT_INTERVAL_SECONDS),
+)
+KEY = case(
+    (or_(IS_MENTIONED, Channel.kind == ChannelKind.PRIVATE), func.concat("message:", Message.id)),
+    else_=GROUP_KEY,
+)
 INSERT_MESSAGE_NOTIFICATIONS = build_notification_insert(
     select(
         ChannelMember.user_id.label("recipient_id"),
         Message.workspace_id,
         Message.id.label("source_id"),
-        func.concat(KEY_PREFIX, Message.id).label("key"),
+        KEY.label("key"),
         cast(null(), DateTime(timezone=True)).label("alert_expires_at"),
         cast(KIND, Notification.kind.type).label("kind"),
         Message.author_id.label("actor_id"),
@@ -60,6 +72,4 @@ async def mark_messages_read(session: AsyncSession, user_id: UUID, last_message:
 
 
 async def delete_message_notifications(session: AsyncSession, message: Message) -> None:
-    await session.execute(
-        delete(Notification).where(Notification.key == f"{KEY_PREFIX}{message.id}")
-    )
+    await session.execute(delete(Notification).where(Notification.source_id == message.id))

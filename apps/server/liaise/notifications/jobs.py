@@ -1,19 +1,18 @@
 import logging
 from datetime import timedelta
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.core.clock import get_current_time
 from liaise.core.database import SessionFactory
-from liaise.messages.models import Message
 from liaise.notifications.content import (
     get_alert_fields,
     select_notification_contents,
     should_alert,
 )
 from liaise.notifications.devices import load_devices
-from liaise.notifications.models import Notification, NotificationKind
+from liaise.notifications.models import Notification
 from liaise.notifications.push import PushContext, PushSender
 from liaise.notifications.schemas import NotificationAlert
 
@@ -23,34 +22,8 @@ RETENTION_PERIOD = timedelta(days=90)
 logger = logging.getLogger(__name__)
 
 
-async def drop_superseded_pushes(session: AsyncSession) -> None:
-    """Of the pending group messages of one channel, push only the latest to each recipient.
-
-    This bounds the backlog, in which a large and busy group would delay every other push.
-    """
-    pending = (
-        select(Notification.id, Notification.recipient_id, Message.channel_id, Message.sequence)
-        .join(Message, Message.id == Notification.source_id)
-        .where(Notification.is_push_pending, Notification.kind == NotificationKind.GROUP_MESSAGE)
-        .with_for_update(of=Notification, skip_locked=True)
-        .subquery()
-    )
-    rank = func.row_number().over(
-        partition_by=(pending.c.recipient_id, pending.c.channel_id),
-        order_by=pending.c.sequence.desc(),
-    )
-    ranked = select(pending.c.id, rank.label("rank")).subquery()
-    await session.execute(
-        update(Notification)
-        .where(Notification.id.in_(select(ranked.c.id).where(ranked.c.rank > 1)))
-        .values(is_push_pending=False)
-        .execution_options(synchronize_session=False)
-    )
-
-
 async def claim_pushes(session: AsyncSession) -> list[tuple[str | None, PushContext]] | None:
     """Return the token and context of each push of one batch, or None if nothing is pending."""
-    await drop_superseded_pushes(session)
     pending_ids = await session.scalars(
         select(Notification.id)
         .where(Notification.is_push_pending)
@@ -88,6 +61,7 @@ async def push_notifications(session_factory: SessionFactory, push_sender: PushS
                 await push_sender.send(token, context.alert.title, context.alert.body, context)
             except Exception:
                 logger.exception("The push of notification id=%s failed.", context.alert.id)
+        await push_sender.flush()
 
 
 async def delete_old_notifications(session_factory: SessionFactory) -> None:

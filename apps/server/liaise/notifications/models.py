@@ -32,6 +32,7 @@ class Notification(WorkspaceEntity):
         UniqueConstraint("key", "recipient_id"),
         Index(None, "recipient_id", "created_at", "id"),
         Index(None, "created_at"),
+        Index(None, "source_id"),
         Index(
             "ix_notifications_unread",
             *("recipient_id", "created_at", "id"),

@@ -7,7 +7,7 @@ from typing import Any, Literal
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import func, select, update
+from sqlalchemy import ARRAY, Text, bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.core.schemas import ApiModel
@@ -15,6 +15,9 @@ from liaise.workspaces.models import Membership
 
 NOTIFY_CHANNEL = "liaise_events"
 MAX_RECIPIENT_IDS_PER_EVENT = 150
+NOTIFY_STATEMENT = select(
+    func.pg_notify(NOTIFY_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+)
 
 EntityName = Literal[
     "workspace",
@@ -71,10 +74,8 @@ def create_project_audience(workspace_id: UUID, project_id: UUID, is_shared: boo
     )
 
 
-async def publish_event(
-    session: AsyncSession, audience: Audience, frame_type: str, data: ApiModel
-) -> None:
-    """Send the frame `{type: frame_type, data}` to `audience` after the transaction commits."""
+def encode_event(audience: Audience, frame_type: str, data: ApiModel) -> list[str]:
+    """Return the NOTIFY payloads of one event: several if `audience` lists many users."""
     remaining_ids = audience.user_ids[MAX_RECIPIENT_IDS_PER_EVENT:]
     first_ids = audience.user_ids[:MAX_RECIPIENT_IDS_PER_EVENT]
     event = RealtimeEvent(
@@ -82,10 +83,21 @@ async def publish_event(
         type=frame_type,
         data=data.model_dump(mode="json"),
     )
-    payload = event.model_dump_json(exclude_defaults=True)
-    await session.execute(select(func.pg_notify(NOTIFY_CHANNEL, payload)))
+    payloads = [event.model_dump_json(exclude_defaults=True)]
     if remaining_ids:
-        await publish_event(session, Audience(user_ids=remaining_ids), frame_type, data)
+        payloads += encode_event(Audience(user_ids=remaining_ids), frame_type, data)
+    return payloads
+
+
+async def send_payloads(session: AsyncSession, payloads: list[str]) -> None:
+    await session.execute(NOTIFY_STATEMENT, {"payloads": payloads})
+
+
+async def publish_event(
+    session: AsyncSession, audience: Audience, frame_type: str, data: ApiModel
+) -> None:
+    """Send the frame `{type: frame_type, data}` to `audience` after the transaction commits."""
+    await send_payloads(session, encode_event(audience, frame_type, data))
 
 
 async def publish_change(session: AsyncSession, audience: Audience, change: EntityChange) -> None:
