@@ -20,6 +20,7 @@ import { formatUrl } from '../../lib/urls'
 import { showToast } from '../../stores/overlays'
 import { usePreferencesStore } from '../../stores/preferences'
 import { size, spacing } from '../../theme'
+import { LinkedInviteNotice } from '../invites/linked-invite-notice'
 
 const LOGO_SIZE = 72
 // Keeps the button under the focused field above the keyboard.
@@ -64,6 +65,7 @@ export function AuthLayout<Values extends FieldValues>(props: Props<Values>) {
               {t('auth.tagline')}
             </Text>
           </View>
+          <LinkedInviteNotice />
           <FormProvider {...props.form}>{props.children(submit)}</FormProvider>
           <FormError error={error} submit={submit} />
           <Button label={props.submitLabel} isBusy={isSubmitting} onPress={submit} />

@@ -1,11 +1,13 @@
 import { queryOptions, useQuery } from '@tanstack/react-query'
-import { useTranslation } from 'react-i18next'
 import { api, type Schemas } from '../../lib/api'
 import { useOutbox } from '../../lib/outbox'
-import { ACCOUNT_KEY } from '../../lib/query'
+import { ACCOUNT_KEY, queryClient } from '../../lib/query'
 import { useServices } from '../../services/context'
-import { requestConfirmation } from '../../stores/overlays'
-import { endSession, startSession } from './session'
+import { useServerUrl } from '../../stores/session'
+import { useCurrentServerLink } from '../invites/pending-link'
+import { receivedInvitesQuery } from '../invites/queries'
+import { startSession } from './session'
+import { confirmSignOut, signOut } from './sign-out'
 
 export const accountQuery = queryOptions({
   queryKey: ACCOUNT_KEY,
@@ -16,39 +18,59 @@ export function useAccount() {
   return useQuery(accountQuery)
 }
 
+export function useServerSettings() {
+  const serverUrl = useServerUrl()
+  return useQuery({
+    queryKey: ['account', 'server', serverUrl],
+    queryFn: ({ signal }) => api.get('/server', { signal }),
+    enabled: serverUrl !== '',
+  })
+}
+
+/** True until the server says otherwise. A request that needs mail is then refused with a reason. */
+export function useCanSendMail(): boolean {
+  return useServerSettings().data?.isMailConfigured !== false
+}
+
+export function useNeedsEmailConfirmation(): boolean {
+  return useAccount().data?.isEmailConfirmed === false
+}
+
 export function useSignIn() {
   const services = useServices()
-  return async (body: Schemas['SignInRequest']) =>
-    startSession(services, await api.post('/auth/login', { body }))
+  return async (fields: Schemas['SignInRequest']) => {
+    const body = { ...fields, deviceName: services.deviceName }
+    await startSession(services, await api.post('/auth/login', { body }))
+  }
 }
 
 export function useSignUp() {
   const services = useServices()
-  return async (body: Schemas['SignUpRequest']) =>
-    startSession(services, await api.post('/auth/signup', { body }))
+  const inviteToken = useCurrentServerLink()?.token
+  return async (fields: Schemas['SignUpRequest']) => {
+    const body = { ...fields, inviteToken, deviceName: services.deviceName }
+    await startSession(services, await api.post('/auth/signup', { body }))
+  }
 }
 
-/** Warns if there is unsent work. Resolves to false if the user then stays signed in. */
-export function useSignOut(): () => Promise<boolean> {
-  const { t } = useTranslation()
+export function useSignOut(): () => Promise<void> {
   const services = useServices()
   const outbox = useOutbox()
-
   return async () => {
-    const count = outbox.items.length
-    const isConfirmed =
-      count === 0 ||
-      (await requestConfirmation({
-        title: t('profile.unsentWarning.title', { count }),
-        message: t('profile.unsentWarning.message'),
-        confirmLabel: t('profile.unsentWarning.confirm'),
-        isDestructive: true,
-      }))
-    if (!isConfirmed) return false
-    await outbox.erase()
-    // Signing out works offline too. The auth session then expires on the server by itself.
-    api.post('/auth/logout', {}).catch(() => undefined)
-    await endSession(services)
-    return true
+    if (await confirmSignOut(outbox)) await signOut(services, outbox)
   }
+}
+
+export function requestPasswordReset(body: Schemas['PasswordResetRequest']): Promise<void> {
+  return api.post('/auth/password-reset', { body })
+}
+
+export function requestConfirmationCode(): Promise<Schemas['MailResponse']> {
+  return api.post('/account/email-confirmation', {})
+}
+
+export async function confirmEmail(code: string): Promise<void> {
+  const account = await api.post('/account/email-confirmation/complete', { body: { code } })
+  queryClient.setQueryData(ACCOUNT_KEY, account)
+  void queryClient.invalidateQueries(receivedInvitesQuery)
 }

@@ -1,4 +1,5 @@
 import type { Screens } from '../../lib/navigation'
+import { ForgotPasswordScreen } from './forgot-password-screen'
 import { ServerAddressScreen } from './server-address-screen'
 import { SignInScreen } from './sign-in-screen'
 import { SignUpScreen } from './sign-up-screen'
@@ -7,6 +8,7 @@ declare module '../../lib/navigation' {
   interface RouteParams {
     SignIn: undefined
     SignUp: undefined
+    ForgotPassword: { email: string }
     ServerAddress: undefined
   }
 }
@@ -14,5 +16,6 @@ declare module '../../lib/navigation' {
 export const authScreens: Screens = {
   SignIn: SignInScreen,
   SignUp: SignUpScreen,
+  ForgotPassword: ForgotPasswordScreen,
   ServerAddress: ServerAddressScreen,
 }

@@ -5,12 +5,14 @@ import { fieldConstraints } from '../../lib/api'
 import type { ScreenProps } from '../../lib/navigation'
 import { AuthLayout } from './auth-layout'
 import { useSignIn } from './queries'
+import { useInvitedEmail } from './use-invited-email'
 
 const constraints = fieldConstraints.SignInRequest
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation()
   const form = useForm({ defaultValues: { email: '', password: '' } })
+  useInvitedEmail(form)
   return (
     <AuthLayout
       title={t('auth.signIn.title')}
@@ -18,12 +20,22 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       onSubmit={useSignIn()}
       submitLabel={t('auth.signIn.submit')}
       links={
-        <Button
-          label={t('auth.signIn.switch')}
-          variant="ghost"
-          isCompact
-          onPress={() => navigation.navigate('SignUp')}
-        />
+        <>
+          <Button
+            label={t('auth.signIn.forgotPassword')}
+            variant="ghost"
+            isCompact
+            onPress={() =>
+              navigation.navigate('ForgotPassword', { email: form.getValues('email') })
+            }
+          />
+          <Button
+            label={t('auth.signIn.switch')}
+            variant="ghost"
+            isCompact
+            onPress={() => navigation.navigate('SignUp')}
+          />
+        </>
       }
     >
       {(submit) => (

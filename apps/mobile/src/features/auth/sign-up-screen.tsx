@@ -1,16 +1,22 @@
+import Info from 'lucide-react-native/icons/info'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Button, EMAIL_INPUT_PROPS, TextField } from '../../components'
+import { Button, EMAIL_INPUT_PROPS, Notice, TextField } from '../../components'
 import { fieldConstraints } from '../../lib/api'
 import type { ScreenProps } from '../../lib/navigation'
+import { useCurrentServerLink } from '../invites/pending-link'
 import { AuthLayout } from './auth-layout'
-import { useSignUp } from './queries'
+import { useServerSettings, useSignUp } from './queries'
+import { useInvitedEmail } from './use-invited-email'
 
 const constraints = fieldConstraints.SignUpRequest
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const { t } = useTranslation()
   const form = useForm({ defaultValues: { displayName: '', email: '', password: '' } })
+  const isInviteOnly = useServerSettings().data?.signupMode === 'invite_only'
+  const hasLink = useCurrentServerLink() !== null
+  useInvitedEmail(form)
   return (
     <AuthLayout
       title={t('auth.signUp.title')}
@@ -18,16 +24,29 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
       onSubmit={useSignUp()}
       submitLabel={t('auth.signUp.submit')}
       links={
-        <Button
-          label={t('auth.signUp.switch')}
-          variant="ghost"
-          isCompact
-          onPress={() => navigation.popTo('SignIn')}
-        />
+        <>
+          {!hasLink && (
+            <Button
+              label={t('invites.paste.title')}
+              variant="ghost"
+              isCompact
+              onPress={() => navigation.navigate('PasteInvite')}
+            />
+          )}
+          <Button
+            label={t('auth.signUp.switch')}
+            variant="ghost"
+            isCompact
+            onPress={() => navigation.popTo('SignIn')}
+          />
+        </>
       }
     >
       {(submit) => (
         <>
+          {isInviteOnly && !hasLink && (
+            <Notice message={t('auth.signUp.inviteOnly')} tone="info" icon={Info} />
+          )}
           <TextField
             control={form.control}
             name="displayName"

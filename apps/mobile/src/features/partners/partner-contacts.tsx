@@ -3,6 +3,7 @@ import Mail from 'lucide-react-native/icons/mail'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import Trash from 'lucide-react-native/icons/trash'
+import UserPlus from 'lucide-react-native/icons/user-plus'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Avatar, Button, CardList, EmptyState, GuestBadge, Row } from '../../components'
@@ -10,9 +11,10 @@ import { useIsOwner } from '../../hooks/use-workspace'
 import { openLink } from '../../lib/links'
 import { useAppNavigation } from '../../lib/navigation'
 import { requestConfirmation, showErrorToast, showMenu } from '../../stores/overlays'
+import { PartnerInvites } from '../invites/partner-invites'
 import { type Contact, type Partner, useContacts, useContactWriter } from './queries'
 
-function ContactRow({ contact }: { contact: Contact }) {
+function ContactRow({ contact, partner }: { contact: Contact; partner: Partner }) {
   const { id, partnerId, name, email } = contact
   const { t } = useTranslation()
   const navigation = useAppNavigation()
@@ -34,6 +36,12 @@ function ContactRow({ contact }: { contact: Contact }) {
     showMenu({
       title: name,
       actions: [
+        {
+          label: t('partners.contacts.invite'),
+          icon: UserPlus,
+          onPress: () => navigation.navigate('InviteForm', { partner, email }),
+          requiresConnection: true,
+        },
         {
           label: t('partners.contacts.write'),
           icon: Mail,
@@ -71,6 +79,8 @@ export function PartnerContacts({ partner, header }: { partner: Partner; header:
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const contacts = useContacts(partner.id)
+  // An empty state would push the invites off the screen, so they then come first.
+  const invites = <PartnerInvites partnerId={partner.id} />
   const addAction = {
     label: t('partners.contacts.add'),
     onPress: () => navigation.navigate('ContactForm', { partnerId: partner.id }),
@@ -81,8 +91,13 @@ export function PartnerContacts({ partner, header }: { partner: Partner; header:
       query={contacts}
       items={contacts.data}
       getKey={({ id }) => id}
-      renderItem={(contact) => <ContactRow contact={contact} />}
-      header={header}
+      renderItem={(contact) => <ContactRow contact={contact} partner={partner} />}
+      header={
+        <>
+          {header}
+          {contacts.data?.length === 0 && invites}
+        </>
+      }
       empty={
         <EmptyState
           icon={Contact2}
@@ -92,7 +107,12 @@ export function PartnerContacts({ partner, header }: { partner: Partner; header:
         />
       }
       footer={
-        Boolean(contacts.data?.length) && <Button {...addAction} variant="outline" icon={Plus} />
+        <>
+          {Boolean(contacts.data?.length) && (
+            <Button {...addAction} variant="outline" icon={Plus} />
+          )}
+          {Boolean(contacts.data?.length) && invites}
+        </>
       }
     />
   )

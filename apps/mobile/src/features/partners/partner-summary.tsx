@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus'
+import UserPlus from 'lucide-react-native/icons/user-plus'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Badge, Button, NameTile, Text } from '../../components'
@@ -52,6 +53,15 @@ export function PartnerSummary({ partner }: { partner: Partner }) {
           icon={Plus}
           isCompact
           onPress={() => navigation.navigate('ProjectForm', { partner: { id, name } })}
+          requiresConnection
+          style={styles.action}
+        />
+        <Button
+          label={t('invites.form.guestTitle')}
+          icon={UserPlus}
+          variant="outline"
+          isCompact
+          onPress={() => navigation.navigate('InviteForm', { partner: { id, name } })}
           requiresConnection
           style={styles.action}
         />

@@ -1,6 +1,10 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { PickerSheet } from '../../components'
+import { Button, PickerSheet, Sheet } from '../../components'
+import { useLastDefinedValue } from '../../hooks/use-last-defined-value'
 import { showErrorToast, showToast } from '../../stores/overlays'
+import { GuestPreview } from '../invites/guest-preview'
+import { useGuestPreview } from '../invites/queries'
 import { describeMember } from '../people/member-row'
 import { type Member, useMembers, useProjectMembers } from '../people/queries'
 import { addProjectMember, type Project } from './queries'
@@ -13,25 +17,63 @@ function useCandidates(project: Project, search: string) {
   return { ...query, data: query.data?.filter(canJoin) }
 }
 
+type ConfirmationProps = { projectId: string; userId: string; onConfirm(): void }
+
+function GuestConfirmation({ projectId, userId, onConfirm }: ConfirmationProps) {
+  const { t } = useTranslation()
+  const preview = useGuestPreview({ projectIds: [projectId], userId })
+  return (
+    <>
+      <GuestPreview query={preview} />
+      <Button
+        label={t('invites.preview.addConfirm')}
+        onPress={onConfirm}
+        disabled={!preview.data}
+        requiresConnection
+      />
+    </>
+  )
+}
+
 type Props = { project: Project; isOpen: boolean; onClose(): void }
 
 export function AddMemberSheet({ project, ...sheet }: Props) {
   const { t } = useTranslation()
+  const [pendingGuest, setPendingGuest] = useState<Member | null>(null)
+  const guest = useLastDefinedValue(pendingGuest)
 
-  async function addMember(member: Member) {
-    await addProjectMember(project, member.userId)
-    showToast({ message: t('projects.members.added', { name: member.displayName }) })
+  function addMember({ userId, displayName }: Member) {
+    setPendingGuest(null)
+    addProjectMember(project, userId).then(
+      () => showToast({ message: t('projects.members.added', { name: displayName }) }),
+      showErrorToast,
+    )
   }
 
   return (
-    <PickerSheet
-      {...sheet}
-      title={t('projects.members.add')}
-      emptyMessage={t('projects.members.everyoneAdded')}
-      useItems={useCandidates.bind(null, project)}
-      describeItem={describeMember}
-      selectedIds={[]}
-      onSelect={(member) => addMember(member).catch(showErrorToast)}
-    />
+    <>
+      <PickerSheet
+        {...sheet}
+        title={t('projects.members.add')}
+        emptyMessage={t('projects.members.everyoneAdded')}
+        useItems={useCandidates.bind(null, project)}
+        describeItem={describeMember}
+        selectedIds={[]}
+        onSelect={(member) => (member.role === 'guest' ? setPendingGuest : addMember)(member)}
+      />
+      {guest && (
+        <Sheet
+          title={t('invites.preview.addTitle', { name: guest.displayName })}
+          isOpen={pendingGuest !== null}
+          onClose={() => setPendingGuest(null)}
+        >
+          <GuestConfirmation
+            projectId={project.id}
+            userId={guest.userId}
+            onConfirm={() => addMember(guest)}
+          />
+        </Sheet>
+      )}
+    </>
   )
 }

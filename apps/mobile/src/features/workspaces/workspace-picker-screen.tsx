@@ -1,17 +1,21 @@
 import Building from 'lucide-react-native/icons/building'
-import LogOut from 'lucide-react-native/icons/log-out'
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round'
+import Info from 'lucide-react-native/icons/info'
+import Link from 'lucide-react-native/icons/link'
 import Plus from 'lucide-react-native/icons/plus'
 import { useContext } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
   Badge,
-  Button,
   CardList,
   EmptyState,
   Header,
   IconButton,
   NameTile,
+  NavigationRow,
+  Notice,
   Row,
+  RowGroup,
   Screen,
   TabHeader,
 } from '../../components'
@@ -19,8 +23,10 @@ import { useSession } from '../../hooks/use-session'
 import { type Workspace, WorkspaceContext } from '../../hooks/use-workspace'
 import type { ScreenProps } from '../../lib/navigation'
 import { selectWorkspace } from '../../stores/preferences'
-import { useSignOut } from '../auth/queries'
-import { useWorkspaces } from './queries'
+import { ConfirmEmailRow } from '../auth/confirm-email-row'
+import { useNeedsEmailConfirmation } from '../auth/queries'
+import { ReceivedInvites, useHasReceivedInvites } from '../invites/received-invites'
+import { deselectWorkspace, useHasLostWorkspace, useWorkspaces } from './queries'
 
 /** The first screen after sign-in, and the screen that Home's header opens to switch. */
 export function WorkspacePickerScreen({ navigation }: ScreenProps<'WorkspacePicker'>) {
@@ -28,10 +34,13 @@ export function WorkspacePickerScreen({ navigation }: ScreenProps<'WorkspacePick
   const { userId } = useSession()
   const currentWorkspace = useContext(WorkspaceContext)
   const workspaces = useWorkspaces()
-  const signOut = useSignOut()
+  const hasInvites = useHasReceivedInvites()
+  const hasLostWorkspace = useHasLostWorkspace()
+  const needsConfirmation = useNeedsEmailConfirmation()
+  const showsEmptyState = workspaces.data?.length === 0 && !hasInvites
   const title = t('workspaces.picker.title')
-  const createAction = {
-    label: t('workspaces.create.title'),
+  const createLabel = t('workspaces.create.title')
+  const createProps = {
     onPress: () => navigation.navigate('CreateWorkspace'),
     requiresConnection: true,
   }
@@ -50,34 +59,71 @@ export function WorkspacePickerScreen({ navigation }: ScreenProps<'WorkspacePick
     )
   }
 
-  const signOutButton = <IconButton icon={LogOut} label={t('profile.signOut')} onPress={signOut} />
+  const profileButton = (
+    <IconButton
+      icon={CircleUserRound}
+      label={t('profile.title')}
+      onPress={() => navigation.navigate('Account')}
+    />
+  )
+  const listHeader = (
+    <>
+      {hasLostWorkspace && (
+        <Notice
+          message={t('workspaces.picker.lostAccess')}
+          tone="warning"
+          icon={Info}
+          action={{ label: t('invites.dismiss'), onPress: () => deselectWorkspace(userId) }}
+        />
+      )}
+      {hasInvites && <ReceivedInvites />}
+    </>
+  )
+
   return (
     <Screen
       header={
         currentWorkspace ? (
           <Header title={title} />
         ) : (
-          <TabHeader title={title} actions={signOutButton} />
+          <TabHeader title={title} actions={profileButton} />
         )
       }
     >
       <CardList
         query={workspaces}
-        items={workspaces.data}
+        sections={[
+          {
+            key: 'workspaces',
+            title: hasInvites ? t('workspaces.picker.joined') : undefined,
+            items: workspaces.data ?? [],
+          },
+        ]}
         getKey={({ id }) => id}
         renderItem={renderWorkspace}
+        header={(hasLostWorkspace || hasInvites) && listHeader}
         empty={
-          <EmptyState
-            icon={Building}
-            title={t('workspaces.picker.emptyTitle')}
-            message={t('workspaces.picker.emptyMessage')}
-            action={createAction}
-          />
+          showsEmptyState && (
+            <EmptyState
+              icon={Building}
+              title={t('workspaces.picker.emptyTitle')}
+              message={t('workspaces.picker.emptyMessage')}
+              action={{ label: createLabel, ...createProps }}
+            />
+          )
         }
         footer={
-          Boolean(workspaces.data?.length) && (
-            <Button {...createAction} variant="outline" icon={Plus} />
-          )
+          <RowGroup>
+            {!showsEmptyState && <NavigationRow title={createLabel} icon={Plus} {...createProps} />}
+            <NavigationRow
+              title={t('invites.paste.title')}
+              caption={t('invites.paste.caption')}
+              icon={Link}
+              tone="info"
+              onPress={() => navigation.navigate('PasteInvite')}
+            />
+            {needsConfirmation && <ConfirmEmailRow />}
+          </RowGroup>
         }
       />
     </Screen>

@@ -1,0 +1,25 @@
+import { t } from '../../i18n'
+import { api } from '../../lib/api'
+import type { Outbox } from '../../lib/outbox'
+import type { Services } from '../../services/types'
+import { requestConfirmation } from '../../stores/overlays'
+import { endSession } from './session'
+
+/** Warns if there is unsent work. Resolves to false if the user chooses to keep it. */
+export async function confirmSignOut(outbox: Outbox): Promise<boolean> {
+  const count = outbox.items.length
+  if (count === 0) return true
+  return requestConfirmation({
+    title: t('profile.unsentWarning.title', { count }),
+    message: t('profile.unsentWarning.message'),
+    confirmLabel: t('profile.unsentWarning.confirm'),
+    isDestructive: true,
+  })
+}
+
+export async function signOut(services: Services, outbox: Outbox): Promise<void> {
+  await outbox.erase()
+  // Signing out works offline too. The auth session then expires on the server by itself.
+  api.post('/auth/logout', {}).catch(() => undefined)
+  await endSession(services)
+}
