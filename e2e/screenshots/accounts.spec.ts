@@ -1,5 +1,5 @@
 import { Actor, createEmail } from '../support/api'
-import { createInvite, inviteMember, openLink } from '../support/invites'
+import { createInvite, inviteMember, openLink, signUpInvitee } from '../support/invites'
 import { defineTour } from '../support/screenshots'
 
 const LONG_NAME = 'International Association of Wholesale and Retail Partners'
@@ -55,9 +55,9 @@ defineTour('inviting a guest', async ({ open, capture }) => {
   await app.press('Invite contact')
   await app.fill('Email', 'sam@northwind.example')
   await app.press(/^Projects:/)
+  await capture(app, 'invite-projects')
   await app.press(/^Spring retail launch/, 'checkbox')
   await app.press(/^Warehouse/, 'checkbox')
-  await capture(app, 'invite-projects')
   await app.press('Done')
   await capture(app, 'invite-form')
 })
@@ -66,13 +66,17 @@ defineTour('joining at 320 points', async ({ open, capture }) => {
   const owner = await Actor.createOwner('Maximiliane Featherstonehaugh-Cholmondeley', LONG_NAME)
   const viewport = { width: 320, height: 640 }
   const email = createEmail()
-  const app = await open({ viewport })
+  const app = await open({ viewport, workerIndex: 1 })
   await app.press('Forgot password?')
   await capture(app, 'join-forgot-password')
-  await openLink(app, (await createInvite(owner, email)).link)
+  const { link } = await createInvite(owner, email)
+  await openLink(app, link)
+  await app.find('button', 'Switch server').waitFor()
+  await capture(app, 'join-switch-server')
+  await app.press('Switch server')
   await app.findText(/invited you to/).waitFor()
-  await capture(app, 'join-sign-in')
-  await app.signUp('Ada Lind', email)
+  await capture(app, 'join-sign-up')
+  await signUpInvitee(app, 'Ada Lind')
   await app.find('button', 'Accept').waitFor()
   await capture(app, 'join-picker')
   await app.press(/^Confirm your email/)
@@ -83,10 +87,9 @@ defineTour('joining at 320 points', async ({ open, capture }) => {
   await capture(app, 'join-paste')
   await app.press('Open invite')
   await capture(app, 'join-mismatch')
-  // Not confirmed, so nothing is sent to this server.
-  await openLink(app, 'https://liaise.example/invite?token=abc')
-  await app.find('button', 'Switch server').waitFor()
-  await capture(app, 'join-switch-server')
+  await openLink(app, `${link}x`)
+  await app.findText(/doesn’t work any more/).waitFor()
+  await capture(app, 'join-invalid-link')
 
   await inviteMember(owner, LONG_NAME, { role: 'guest' })
   const ownerApp = await open({ actor: owner, viewport })

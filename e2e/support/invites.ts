@@ -1,4 +1,4 @@
-import { Actor } from './api'
+import { Actor, PASSWORD } from './api'
 import type { App } from './app'
 import { previewUrl, serverUrls } from './environment'
 
@@ -42,6 +42,13 @@ export async function findInLatestMail(recipient: string, pattern: RegExp): Prom
 /** Starts the app from `link`. */
 export async function openLink(app: App, link: string): Promise<void> {
   await app.page.goto(`${previewUrl}/?${new URLSearchParams({ link })}`)
+}
+
+/** Completes the sign-up form that an invite link opened, which has the address filled in. */
+export async function signUpInvitee(app: App, displayName: string): Promise<void> {
+  await app.fill('Your name', displayName)
+  await app.fill('Password', PASSWORD)
+  await app.press('Create account')
 }
 
 export function readDeviceStorage(app: App): Promise<string> {

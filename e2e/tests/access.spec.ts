@@ -6,6 +6,7 @@ import {
   inviteMember,
   openLink,
   readDeviceStorage,
+  signUpInvitee,
 } from '../support/invites'
 
 async function openSettings(app: App, rowName: string | RegExp): Promise<void> {
@@ -46,12 +47,14 @@ test('acceptance check 6: guest scope', async ({ openApp }) => {
   await ownerApp.press('Send invite')
   await expect(ownerApp.findText(`Invite sent to ${email}`)).toBeVisible()
 
-  const guestApp = await openApp()
+  // The second worker has another address than the link, as a new installation would.
+  const guestApp = await openApp({ workerIndex: 1 })
   await guestApp.page.goto(await findInLatestMail(email, /http\S+/))
   const deepLink = await guestApp.page.locator('a[href^="liaise:"]').getAttribute('href')
   await openLink(guestApp, deepLink ?? '')
+  await guestApp.press('Switch server')
   await expect(guestApp.findText(/^Olivia Owner invited you to Acme Ops/)).toBeVisible()
-  await guestApp.signUp('Jon Okafor', email)
+  await signUpInvitee(guestApp, 'Jon Okafor')
   await expect(guestApp.find('button', 'Accept')).toBeVisible()
   await guestApp.page.reload()
   await guestApp.press('Accept')

@@ -47,19 +47,21 @@ function useServerSwitch(): void {
   }, [link, outbox, services])
 }
 
-/** Asks before a link switches servers, and leads from a workspace to the invite in the picker. */
+/** Asks before a link switches servers, and opens the screen that shows its invite. */
 export function InviteLinkHandler() {
   const navigation = useAppNavigation()
+  const isSignedIn = useContext(SessionContext) !== null
   const hasWorkspace = useContext(WorkspaceContext) !== null
   const link = useCurrentServerLink()
   const isPresented = usePendingLinkStore((state) => state.isPresented)
   useServerSwitch()
 
   useEffect(() => {
-    if (!link || isPresented || !hasWorkspace) return
+    // Without a workspace the picker is already the first screen.
+    if (!link || isPresented || (isSignedIn && !hasWorkspace)) return
     usePendingLinkStore.setState({ isPresented: true })
-    navigation.navigate('WorkspacePicker')
-  }, [link, isPresented, hasWorkspace, navigation])
+    navigation.navigate(isSignedIn ? 'WorkspacePicker' : 'SignUp')
+  }, [link, isPresented, isSignedIn, hasWorkspace, navigation])
 
   return null
 }

@@ -15,7 +15,7 @@ export type PendingLink = InviteLink & { id: string }
 
 type State = {
   link: PendingLink | null
-  /** Whether the signed-in user has been taken to the invite. */
+  /** Whether the invite has been shown since the last sign-in or sign-out. */
   isPresented: boolean
 }
 
