@@ -12,6 +12,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { ToastViewport } from './components'
 import { restoreSession } from './features/auth/session'
+import { restorePendingLink, watchInviteLinks } from './features/invites/pending-link'
 import { setHttpAdapter } from './lib/api'
 import { queryClient } from './lib/query'
 import { RootNavigator } from './navigation/root-navigator'
@@ -28,6 +29,7 @@ async function restoreState(services: Services): Promise<void> {
   if (!usePreferencesStore.getState().serverUrl) {
     usePreferencesStore.setState({ serverUrl: services.defaultServerUrl })
   }
+  await restorePendingLink(services)
 }
 
 function usePreferredTheme(): Theme {
@@ -44,6 +46,8 @@ export function App({ services }: { services: Services }) {
   useEffect(() => {
     void restoreState(services).finally(() => setIsRestored(true))
   }, [services])
+
+  useEffect(() => (isRestored ? watchInviteLinks(services) : undefined), [isRestored, services])
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) =>

@@ -57,7 +57,8 @@ async def test_disabled_kind_leaves_the_other(
 ):
     await member.put(f"/account/notification-settings/{disabled_kind}", enabled=False)
     await send_message(owner, channel_id)
-    await send_message(owner, channel_id, mentionedUserIds=[member.id])
+    with travel_minutes(1):
+        await send_message(owner, channel_id, mentionedUserIds=[member.id])
     assert await read_notification_kinds(member) == expected_kinds
 
 

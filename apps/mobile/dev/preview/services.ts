@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { getAdapter } from 'axios'
 import type { NetworkMonitor, Services } from '../../src/services/types'
 import { BrowserDateTimePicker } from './date-time-picker'
+import { incomingLinks, shareText } from './links'
 
 const DEV_SERVER_PORT = 8000
 
@@ -25,5 +26,7 @@ export const previewServices: Services = {
   createSocket: (url) => new WebSocket(url),
   secretStorage: AsyncStorage,
   network,
+  incomingLinks,
+  shareText,
   DateTimePicker: BrowserDateTimePicker,
 }

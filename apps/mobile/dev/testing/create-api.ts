@@ -20,6 +20,8 @@ export function createApi(role: Schemas['Role'] = 'owner'): InMemoryApi {
   })
   api.addRows('workspaces', buildWorkspace({ role }))
   api.setResponse('get', '/health/live', () => ({ status: 'ok' as const }))
+  api.setResponse('get', '/server', () => ({ signupMode: 'open' as const, isMailConfigured: true }))
+  api.setResponse('get', '/invites', () => ({ items: [], nextCursor: null }))
   api.setResponse('get', '/account', () => buildAccount())
   api.setResponse('get', '/workspaces/{id}/dashboard', () => buildPersonalDashboard())
   api.setResponse('get', '/projects/{id}/dashboard', () => buildProjectDashboard())

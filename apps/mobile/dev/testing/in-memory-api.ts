@@ -8,6 +8,7 @@ type Row = { id: string } & Record<string, unknown>
 
 export type RecordedRequest = {
   method: string
+  url: string
   path: string
   query: Record<string, unknown>
   body: Record<string, unknown> | undefined
@@ -88,6 +89,7 @@ export class InMemoryApi {
   private recordRequest(config: InternalAxiosRequestConfig): RecordedRequest {
     const request = {
       method: config.method ?? 'get',
+      url: (config.baseURL ?? '') + config.url,
       path: (config.url ?? '').replace(/^https?:\/\/[^/]+/, ''),
       query: config.params ?? {},
       body: config.data && JSON.parse(config.data),

@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { App } from '../../src/app'
 import type { Services } from '../../src/services/types'
 import { createApi } from './create-api'
+import { FakeIncomingLinks } from './fake-links'
 import { createSocketFactory, type FakeSocket } from './fake-socket'
 import type { InMemoryApi } from './in-memory-api'
 import { USER_ID, WORKSPACE_ID } from './rows'
@@ -42,6 +43,8 @@ export async function renderApp({ api = createApi(), isSignedIn = true, services
         return () => networkListeners.delete(listener)
       },
     },
+    incomingLinks: new FakeIncomingLinks(),
+    shareText: async () => undefined,
     DateTimePicker: () => null,
     ...services,
   }

@@ -1,8 +1,12 @@
 // What each feature contributes to the app.
+
 import { authScreens } from '../features/auth/routes'
+import { inviteLinkScreens, inviteScreens } from '../features/invites/routes'
 import { offlineScreens } from '../features/offline/routes'
 import { partnerScreens } from '../features/partners/routes'
+import { profileScreens } from '../features/profile/routes'
 import { projectScreens } from '../features/projects/routes'
+import { settingsScreens } from '../features/settings/routes'
 import { taskOperations } from '../features/tasks/operations'
 import { taskScreens } from '../features/tasks/routes'
 import { startLiveUpdates } from '../features/workspaces/live-updates'
@@ -14,14 +18,21 @@ import type { Session } from '../stores/session'
 import { TabNavigator } from './tab-navigator'
 
 // The first screen of each set is its initial route.
-export const SIGNED_OUT_SCREENS: Screens = { ...authScreens }
+export const SIGNED_OUT_SCREENS: Screens = { ...authScreens, ...inviteLinkScreens }
 
 /** Screens that need an account but no workspace. */
-export const ACCOUNT_SCREENS: Screens = { ...workspacePickerScreens, ...offlineScreens }
+export const ACCOUNT_SCREENS: Screens = {
+  ...workspacePickerScreens,
+  ...offlineScreens,
+  ...inviteLinkScreens,
+  ...profileScreens,
+}
 
 export const WORKSPACE_SCREENS: Screens = {
   Tabs: TabNavigator,
   ...ACCOUNT_SCREENS,
+  ...inviteScreens,
+  ...settingsScreens,
   ...partnerScreens,
   ...projectScreens,
   ...taskScreens,

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { hide as hideSplashScreen } from 'expo-splash-screen'
 import { type ComponentType, type ReactNode, useEffect, useState } from 'react'
 import { ConfirmationSheet, MenuSheet } from '../components'
+import { InviteLinkHandler } from '../features/invites/invite-link-handler'
 import type { Screens } from '../lib/navigation'
 import { closeOverlays } from '../stores/overlays'
 import { useTheme } from '../theme'
@@ -38,6 +39,7 @@ export function StackNavigator({ screens, children }: Props) {
           ))}
         </Stack.Navigator>
         {isReady && children}
+        {isReady && <InviteLinkHandler />}
         <MenuSheet />
         <ConfirmationSheet />
       </BottomSheetModalProvider>

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios'
 import type { ComponentType } from 'react'
+import type { IncomingLinks, ShareText } from './links'
 
 export type SecretStorage = {
   getItem(key: string): Promise<string | null>
@@ -33,5 +34,7 @@ export type Services = {
   createSocket: SocketFactory
   secretStorage: SecretStorage
   network: NetworkMonitor
+  incomingLinks: IncomingLinks
+  shareText: ShareText
   DateTimePicker: ComponentType<DateTimePickerProps>
 }

@@ -10,6 +10,11 @@ export function getServerUrl(): string {
   return useSessionStore.getState().session?.serverUrl ?? usePreferencesStore.getState().serverUrl
 }
 
+export function useServerUrl(): string {
+  const preferredUrl = usePreferencesStore((state) => state.serverUrl)
+  return useSessionStore((state) => state.session?.serverUrl ?? preferredUrl)
+}
+
 /** Identifies one account on one server in the keys of stored data. */
 export function getAccountKey({ serverUrl, userId }: Session): string {
   return `${serverUrl}|${userId}`

@@ -2,10 +2,12 @@ import auth from './auth.json'
 import common from './common.json'
 import errors from './errors.json'
 import home from './home.json'
+import invites from './invites.json'
 import offline from './offline.json'
 import partners from './partners.json'
 import profile from './profile.json'
 import projects from './projects.json'
+import settings from './settings.json'
 import tasks from './tasks.json'
 import workspaces from './workspaces.json'
 
@@ -14,10 +16,12 @@ export const en = {
   common,
   errors,
   home,
+  invites,
   offline,
   partners,
   profile,
   projects,
+  settings,
   tasks,
   workspaces,
 }

@@ -19,6 +19,6 @@ export const queryClient = new QueryClient({
       retry: (failureCount, error) => isRetryableError(error) && failureCount < MAX_RETRY_COUNT,
     },
     // Writes that wait for a connection go through the outbox. All others fail at once.
-    mutations: { networkMode: 'always' },
+    mutations: { networkMode: 'always', gcTime: 0 },
   },
 })

@@ -3,6 +3,7 @@ import { modelName } from 'expo-device'
 import { Platform } from 'react-native'
 import type { Services } from '../types'
 import { DateTimePicker } from './date-time-picker'
+import { incomingLinks, shareText } from './links'
 import { network } from './network'
 import { secretStorage } from './secret-storage'
 
@@ -13,5 +14,7 @@ export const deviceServices: Services = {
   createSocket: (url) => new WebSocket(url),
   secretStorage,
   network,
+  incomingLinks,
+  shareText,
   DateTimePicker,
 }
