@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test'
 import { findChromium, previewUrl, serverUrls } from './support/environment'
 
 const serverPorts = serverUrls.map((url) => new URL(url).port).join(' ')
+const serverModule = process.env.LIAISE_E2E_SERVER ?? 'dev.temporary_server'
 const exportPreview = 'npx expo export --platform web'
 const servePreview = `npx sirv dist --quiet --single --port ${new URL(previewUrl).port}`
 
@@ -22,6 +23,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'tests' },
+    { name: 'benchmarks', testDir: 'benchmarks', timeout: 300_000 },
     {
       name: 'screenshots',
       testDir: 'screenshots',
@@ -31,10 +33,10 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: `.venv/bin/python -m dev.temporary_server ${serverPorts}`,
+      command: `.venv/bin/python -m ${serverModule} ${serverPorts}`,
       cwd: '../apps/server',
       url: `${serverUrls[1]}/health/ready`,
-      timeout: 120_000,
+      timeout: 400_000,
       // Lets it drop its temporary database.
       gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
     },

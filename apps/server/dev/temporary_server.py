@@ -7,7 +7,7 @@ import asyncio
 import os
 import signal
 import sys
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -56,18 +56,18 @@ async def run_workers(
             await worker.wait()
 
 
-async def serve_until_signal(ports: list[int]) -> None:
+async def serve_until_signal(ports: list[int], seed: Callable[[DevSettings], Awaitable[None]]) -> None:
     stop_event = asyncio.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         asyncio.get_running_loop().add_signal_handler(signal_number, stop_event.set)
     async with create_temporary_settings(ports[0]) as settings:
-        await seed_database(settings)
+        await seed(settings)
         async with run_workers(settings, ports):
             await stop_event.wait()
 
 
 def run_temporary_server(ports: list[int]) -> None:
-    asyncio.run(serve_until_signal(ports))
+    asyncio.run(serve_until_signal(ports, seed_database))
 
 
 if __name__ == "__main__":

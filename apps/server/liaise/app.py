@@ -40,27 +40,28 @@ from liaise.scheduler import list_jobs, run_scheduler
 from liaise.tasks.router import router as tasks_router
 from liaise.workspaces.router import router as workspaces_router
 
+# Routes are matched in this order, so the busiest come first.
 ROUTERS = (
     health_router,
-    accounts_router,
-    workspaces_router,
+    messages_router,
+    channels_router,
+    tasks_router,
+    dashboards_router,
+    projects_router,
+    notifications_router,
+    events_router,
+    notes_router,
+    files_router,
+    avatars_router,
     people_router,
     partners_router,
     custom_groups_router,
-    projects_router,
-    tasks_router,
-    dashboards_router,
+    workspaces_router,
+    accounts_router,
     invites_router,
     feedback_router,
     pages_router,
-    channels_router,
-    messages_router,
-    files_router,
-    avatars_router,
     realtime_router,
-    events_router,
-    notes_router,
-    notifications_router,
 )
 
 

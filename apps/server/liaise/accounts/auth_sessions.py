@@ -19,7 +19,7 @@ async def create_auth_session(
     session.add(auth_session)
     await session.flush()
     token = encode_token(settings, auth_session.id)
-    return AuthResponse(token=token, user=AccountResponse.model_validate(user))
+    return AuthResponse(token=token, user=AccountResponse.from_row(user))
 
 
 async def list_auth_sessions(
@@ -31,7 +31,7 @@ async def list_auth_sessions(
     )
     sort_key = [AuthSession.created_at, AuthSession.id]
     rows, next_cursor = await fetch_page(session, statement, sort_key, query, descending=True)
-    items = [AuthSessionResponse.model_validate(row) for row in rows]
+    items = [AuthSessionResponse.from_row(row) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
 

@@ -42,7 +42,7 @@ async def get_user(session: AsyncSession, user_id: UUID, lock: bool = False) -> 
 
 
 async def get_account(session: AsyncSession, user_id: UUID, lock: bool = False) -> AccountResponse:
-    return AccountResponse.model_validate(await get_user(session, user_id, lock))
+    return AccountResponse.from_row(await get_user(session, user_id, lock))
 
 
 async def update_account(session: AsyncSession, user_id: UUID, body: AccountUpdate) -> None:

@@ -76,5 +76,5 @@ async def get_access_preview(
     return ChannelAccessPreview(
         message_count=message_count.scalar_one(),
         file_count=file_count.scalar_one(),
-        other_partners=[ChannelPartner.model_validate(row) for row in partners],
+        other_partners=[ChannelPartner.from_row(row) for row in partners],
     )

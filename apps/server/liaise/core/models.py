@@ -1,11 +1,24 @@
 """The declarative base, and the columns that many tables share."""
 
+from collections.abc import Iterable
 from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import Date, DateTime, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    DateTime,
+    Enum,
+    ForeignKey,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    literal,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
@@ -69,3 +82,8 @@ class Visibility(StrEnum):
 def apply_changes(row: Base, changes: dict[str, Any]) -> None:
     for attribute_name, value in changes.items():
         setattr(row, attribute_name, value)
+
+
+def match_ids(column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like `in_`, with one array parameter, so the statement is prepared once for any length."""
+    return column == any_(literal(list(ids), ARRAY(Uuid())))

@@ -1,6 +1,6 @@
 """Base classes of request and response bodies."""
 
-from typing import Annotated, Any
+from typing import Annotated, Any, Self
 from uuid import UUID, uuid4
 
 from fastapi import Path
@@ -22,6 +22,11 @@ class ApiModel(BaseModel):
         from_attributes=True,
         use_attribute_docstrings=True,
     )
+
+    @classmethod
+    def from_row(cls, row: object) -> Self:
+        """Read the attributes of `row`. Trying each alias first would be several times slower."""
+        return cls.model_validate(row, by_alias=False, by_name=True)
 
 
 class RequestModel(ApiModel):

@@ -1,20 +1,30 @@
-"""Substring search that ignores case and accents."""
+"""Substring search that ignores case and accents.
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Text, func, literal, select
+The migration defines the SQL function `create_search_text(text[])`, which joins and normalizes.
+"""
 
-from liaise.core.models import UNICODE_COLLATION
+from sqlalchemy import ColumnElement, Computed, SQLColumnExpression, Text, func, literal, select
+from sqlalchemy.dialects.postgresql import array
+from sqlalchemy.orm import MappedColumn, mapped_column
 
 
-def normalize_text(text: SQLColumnExpression[str | None]) -> ColumnElement[str]:
-    return func.lower(func.unaccent(text, type_=Text).collate(UNICODE_COLLATION))
+def create_search_column(texts_sql: str) -> MappedColumn[str]:
+    """A stored column with the normalized form of the SQL array `texts_sql`."""
+    expression = Computed(f"create_search_text({texts_sql})", persisted=True)
+    return mapped_column(expression, deferred=True, deferred_raiseload=True)
 
 
-def match_text(column: SQLColumnExpression[str | None], query: str) -> ColumnElement[bool]:
-    """Match rows whose `column` contains `query`. No character of `query` is a wildcard."""
+def normalize_text(text: SQLColumnExpression[str]) -> ColumnElement[str]:
+    return func.create_search_text(array([text]), type_=Text)
+
+
+def match_search_text(search_text: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
+    """Match rows whose normalized `search_text` contains `query`, which has no wildcards."""
     # The subquery makes PostgreSQL normalize `query` once instead of once a row.
-    normalized_query = normalize_text(literal(query, Text)).label("query")
-    return func.strpos(normalize_text(column), select(normalized_query).scalar_subquery()) > 0
+    normalized_query = select(normalize_text(literal(query, Text))).scalar_subquery()
+    return func.strpos(search_text, normalized_query) > 0
 
 
-def match_any_label(column: SQLColumnExpression[list[str]], query: str) -> ColumnElement[bool]:
-    return match_text(func.array_to_string(column, "\n"), query)
+def match_text(column: SQLColumnExpression[str], query: str) -> ColumnElement[bool]:
+    """For a column of few rows, which is normalized at each search."""
+    return match_search_text(normalize_text(column), query)

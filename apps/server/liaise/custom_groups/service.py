@@ -20,7 +20,7 @@ async def list_custom_groups(
     require_staff_role(principal, "list custom groups")
     statement = select_readable_custom_groups(principal)
     rows, next_cursor = await fetch_page(session, statement, SORT_KEY, query)
-    items = [CustomGroupResponse.model_validate(row.CustomGroup) for row in rows]
+    items = [CustomGroupResponse.from_row(row.CustomGroup) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
 
@@ -28,7 +28,7 @@ async def get_custom_group(
     session: AsyncSession, principal: Principal, group_id: UUID
 ) -> CustomGroupResponse:
     group = await get_row(session, select_readable_custom_groups(principal), group_id)
-    return CustomGroupResponse.model_validate(group)
+    return CustomGroupResponse.from_row(group)
 
 
 async def create_custom_group(
@@ -45,7 +45,7 @@ async def create_custom_group(
     )
     session.add(group)
     await publish_staff_change(session, "custom_group", group.id, group.workspace_id)
-    return CustomGroupResponse.model_validate(group)
+    return CustomGroupResponse.from_row(group)
 
 
 async def move_custom_group(

@@ -82,9 +82,9 @@ async def get_project_dashboard(
         .limit(PROJECT_EVENT_COUNT)
     )
     return ProjectDashboard(
-        task_count_by_status=TaskCountByStatus.model_validate(counts),
+        task_count_by_status=TaskCountByStatus.from_row(counts),
         completion_percent=counts.completion_percent,
         overdue_task_count=counts.overdue,
         file_count=file_count.scalar_one(),
-        upcoming_events=[EventSummary.model_validate(event) for event in events],
+        upcoming_events=[EventSummary.from_row(event) for event in events],
     )

@@ -189,4 +189,4 @@ async def list_attendees(
         )
     )
     rows, next_cursor = await fetch_page(session, statement, [User.display_name, User.id], query)
-    return Page(items=[EventAttendee.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return Page(items=[EventAttendee.from_row(row) for row in rows], next_cursor=next_cursor)

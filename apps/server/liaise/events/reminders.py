@@ -69,4 +69,4 @@ async def list_local_reminders(session: AsyncSession, user_id: UUID) -> LocalRem
         .order_by(Event.reminder_due_at, Event.id)
         .limit(MAX_LOCAL_REMINDER_COUNT)
     )
-    return LocalReminders(items=[LocalReminder.model_validate(row) for row in rows])
+    return LocalReminders(items=[LocalReminder.from_row(row) for row in rows])

@@ -22,4 +22,4 @@ async def create_feedback(
         await session.flush()
     else:
         response.status_code = 200
-    return FeedbackResponse.model_validate(await session.get_one(Feedback, body.id))
+    return FeedbackResponse.from_row(await session.get_one(Feedback, body.id))

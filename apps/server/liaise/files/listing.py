@@ -37,7 +37,7 @@ async def create_file_responses(
         can_change = not is_archived and can_change_file(principal, file)
         responses.append(
             FileResponse(
-                **dict(FileFields.model_validate(file)),
+                **dict(FileFields.from_row(file)),
                 uploader=people.get(file.uploader_id),
                 upload_url=f"/files/{file.id}/content",
                 can_edit=can_change,

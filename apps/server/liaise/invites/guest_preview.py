@@ -101,7 +101,7 @@ async def load_other_guests(
     guests: dict[UUID, list[InvolvedGuest]] = defaultdict(list)
     for row in rows:
         involvement = Involvement.CURRENT if row.is_current else Involvement.FORMER
-        guest = InvolvedGuest(person=Person.model_validate(row), involvement=involvement)
+        guest = InvolvedGuest(person=Person.from_row(row), involvement=involvement)
         guests[row.project_id].append(guest)
     return guests
 
@@ -124,7 +124,7 @@ async def get_guest_preview(
         ProjectGuestPreview(
             project_id=row.id,
             project_name=row.name,
-            history=SharedHistory.model_validate(row),
+            history=SharedHistory.from_row(row),
             other_partners=[
                 partner
                 for partner in partners[row.id].values()

@@ -62,7 +62,7 @@ async def list_invites(
         statement = statement.where(Invite.partner_id == query.partner_id)
     sort_key = [Invite.created_at, Invite.id]
     rows, next_cursor = await fetch_page(session, statement, sort_key, query, descending=True)
-    return Page(items=[InviteResponse.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return Page(items=[InviteResponse.from_row(row) for row in rows], next_cursor=next_cursor)
 
 
 async def get_invite(
@@ -73,4 +73,4 @@ async def get_invite(
     row = (await session.execute(statement)).first()
     if row is None:
         raise NotFoundError(Invite, invite_id)
-    return IssuedInviteResponse.model_validate(row)
+    return IssuedInviteResponse.from_row(row)

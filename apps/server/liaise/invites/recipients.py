@@ -62,7 +62,7 @@ async def list_received_invites(
     invites = select_received_invites(user_id).where(match_usable_invite())
     sort_key = [Invite.created_at, Invite.id]
     rows, next_cursor = await fetch_page(session, select_received_columns(invites), sort_key, query)
-    items = [ReceivedInviteResponse.model_validate(row) for row in rows]
+    items = [ReceivedInviteResponse.from_row(row) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
 
@@ -77,7 +77,7 @@ async def get_usable_invite(session: AsyncSession, token: str) -> Invite:
 async def look_up_invite(session: AsyncSession, token: str) -> ReceivedInviteResponse:
     invite = await get_usable_invite(session, token)
     statement = select_received_columns(select(Invite).where(Invite.id == invite.id))
-    return ReceivedInviteResponse.model_validate((await session.execute(statement)).one())
+    return ReceivedInviteResponse.from_row((await session.execute(statement)).one())
 
 
 async def close_invite(

@@ -100,7 +100,7 @@ async def load_participants(
     connection = await session.connection()
     parameters = {"workspace_id": workspace_id, "user_ids": distinct_ids}
     rows = await connection.execute(SELECT_PARTICIPANTS, parameters)
-    return {row.user_id: Person.model_validate(row) for row in rows}
+    return {row.user_id: Person.from_row(row) for row in rows}
 
 
 def group_reactions(reaction_pairs: list[list[str]]) -> list[Reaction]:

@@ -29,7 +29,7 @@ async def list_contacts(
     statement = select_readable_contacts(principal).where(PartnerContact.partner_id == partner_id)
     sort_key = [PartnerContact.name, PartnerContact.id]
     rows, next_cursor = await fetch_page(session, statement, sort_key, query)
-    items = [ContactResponse.model_validate(row.PartnerContact) for row in rows]
+    items = [ContactResponse.from_row(row.PartnerContact) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
 
@@ -37,7 +37,7 @@ async def get_contact(
     session: AsyncSession, principal: Principal, contact_id: UUID
 ) -> ContactResponse:
     contact = await get_row(session, select_readable_contacts(principal), contact_id)
-    return ContactResponse.model_validate(contact)
+    return ContactResponse.from_row(contact)
 
 
 async def create_contact(

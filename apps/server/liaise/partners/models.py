@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from liaise.core.clock import get_current_time
 from liaise.core.models import NameColumn, WorkspaceEntity
+from liaise.core.text_search import create_search_column
 
 
 class PartnerStatus(StrEnum):
@@ -25,6 +26,8 @@ class Partner(WorkspaceEntity):
     tags: Mapped[list[str]] = mapped_column(default=list)
     status: Mapped[PartnerStatus] = mapped_column(default=PartnerStatus.ACTIVE)
     notes: Mapped[str] = mapped_column(default="")
+    search_text: Mapped[str] = create_search_column("ARRAY[name, industry] || tags")
+    search_name: Mapped[str] = create_search_column("ARRAY[name]")
     updated_at: Mapped[datetime] = mapped_column(
         default=get_current_time, onupdate=get_current_time
     )

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from sqlalchemy import or_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.access.partners import select_readable_partners
@@ -8,7 +7,7 @@ from liaise.access.principal import Principal, require_owner_role, require_staff
 from liaise.access.rows import get_row
 from liaise.core.models import apply_changes
 from liaise.core.pagination import Page, fetch_page
-from liaise.core.text_search import match_any_label, match_text
+from liaise.core.text_search import match_search_text
 from liaise.partners.models import Partner
 from liaise.partners.schemas import PartnerCreate, PartnerQuery, PartnerResponse, PartnerUpdate
 from liaise.realtime.publisher import publish_staff_change
@@ -22,15 +21,9 @@ async def list_partners(
     if query.status:
         statement = statement.where(Partner.status == query.status)
     if query.query:
-        statement = statement.where(
-            or_(
-                match_text(Partner.name, query.query),
-                match_text(Partner.industry, query.query),
-                match_any_label(Partner.tags, query.query),
-            )
-        )
+        statement = statement.where(match_search_text(Partner.search_text, query.query))
     rows, next_cursor = await fetch_page(session, statement, [Partner.name, Partner.id], query)
-    items = [PartnerResponse.model_validate(row.Partner) for row in rows]
+    items = [PartnerResponse.from_row(row.Partner) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
 
@@ -38,7 +31,7 @@ async def get_partner(
     session: AsyncSession, principal: Principal, partner_id: UUID
 ) -> PartnerResponse:
     partner = await get_row(session, select_readable_partners(principal), partner_id)
-    return PartnerResponse.model_validate(partner)
+    return PartnerResponse.from_row(partner)
 
 
 async def create_partner(

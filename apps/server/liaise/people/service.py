@@ -13,6 +13,7 @@ from liaise.access.people import select_readable_members, select_readable_people
 from liaise.access.principal import Principal, require_staff_role
 from liaise.accounts.models import User
 from liaise.core.errors import InvalidFieldError, NotFoundError
+from liaise.core.models import match_ids
 from liaise.core.pagination import Page, fetch_page
 from liaise.core.text_search import match_text
 from liaise.partners.models import Partner, PartnerContact
@@ -38,9 +39,9 @@ async def load_people(
     distinct_ids = {user_id for user_id in user_ids if user_id is not None}
     if not distinct_ids:
         return {}
-    readable = select_readable_people(principal).where(Membership.user_id.in_(distinct_ids))
+    readable = select_readable_people(principal).where(match_ids(Membership.user_id, distinct_ids))
     rows = await session.execute(select_person_columns(readable))
-    return {row.user_id: Person.model_validate(row) for row in rows}
+    return {row.user_id: Person.from_row(row) for row in rows}
 
 
 async def get_referenced_members(
@@ -83,7 +84,7 @@ async def fetch_member_page(
     if query.query:
         statement = statement.where(match_text(User.display_name, query.query))
     rows, next_cursor = await fetch_page(session, statement, [User.display_name, User.id], query)
-    items = [MemberResponse.model_validate(row) for row in rows]
+    items = [MemberResponse.from_row(row) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
 
@@ -117,7 +118,7 @@ async def get_member(session: AsyncSession, principal: Principal, user_id: UUID)
     row = (await session.execute(select_member_columns(principal, member))).first()
     if row is None:
         raise NotFoundError(Membership, user_id)
-    return MemberResponse.model_validate(row)
+    return MemberResponse.from_row(row)
 
 
 async def lock_own_membership(session: AsyncSession, principal: Principal) -> None:

@@ -22,7 +22,7 @@ from liaise.access.principal import Principal, require_staff_role
 from liaise.access.projects import select_readable_projects
 from liaise.core.models import UNICODE_COLLATION
 from liaise.core.pagination import Page, fetch_page
-from liaise.core.text_search import match_any_label, match_text
+from liaise.core.text_search import match_search_text, match_text
 from liaise.custom_groups.models import CustomGroup
 from liaise.partners.models import Partner
 from liaise.projects.models import Project, ProjectPartner
@@ -54,13 +54,16 @@ def select_matching_projects(principal: Principal, query: ProjectQuery) -> Selec
     if query.partner_id:
         partner = partners.where(Partner.id == query.partner_id)
         statement = statement.where(Project.id.in_(select_partner_project_ids(partner)))
-    if query.query:
-        conditions = [match_text(Project.name, query.query)]
-        if principal.is_staff:
-            matching_partners = partners.where(match_text(Partner.name, query.query))
-            conditions.append(match_any_label(Project.keywords, query.query))
-            conditions.append(Project.id.in_(select_partner_project_ids(matching_partners)))
-        statement = statement.where(or_(*conditions))
+    if query.query and principal.is_staff:
+        matching_partners = partners.where(match_search_text(Partner.search_name, query.query))
+        statement = statement.where(
+            or_(
+                match_search_text(Project.search_text, query.query),
+                Project.id.in_(select_partner_project_ids(matching_partners)),
+            )
+        )
+    elif query.query:
+        statement = statement.where(match_text(Project.name, query.query))
     return statement
 
 
@@ -77,7 +80,7 @@ def select_group_entries(projects: Select[Project], grouping: ProjectGrouping) -
             keywords = func.unnest(Project.keywords).table_valued("keyword").render_derived()
             projects = projects.outerjoin(keywords, true())
             keyword = cast(keywords.c.keyword, Text).collate(UNICODE_COLLATION)
-            key = func.lower(keyword)
+            key = func.lower(keyword).collate("C")
             # Spellings that differ in case form one group, under one of those spellings.
             name = func.min(keyword).over(partition_by=key)
         case ProjectGrouping.PARTNER:

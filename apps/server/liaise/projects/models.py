@@ -5,6 +5,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liaise.core.models import Base, NameColumn, WorkspaceEntity
+from liaise.core.text_search import create_search_column
 
 
 class ProjectType(StrEnum):
@@ -24,6 +25,7 @@ class Project(WorkspaceEntity):
         ForeignKey("custom_groups.id", ondelete="SET NULL"), index=True
     )
     archived: Mapped[bool] = mapped_column(default=False)
+    search_text: Mapped[str] = create_search_column("ARRAY[name] || keywords")
     creator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
 
 

@@ -14,6 +14,7 @@ from liaise.access.projects import can_manage_project, select_readable_projects
 from liaise.accounts.models import User
 from liaise.channels.models import Channel
 from liaise.core.errors import NotFoundError
+from liaise.core.models import match_ids
 from liaise.partners.models import Partner
 from liaise.people.service import load_people
 from liaise.projects.models import Project, ProjectMember, ProjectPartner
@@ -50,7 +51,7 @@ def select_project_details(
     return (
         select_readable_projects(principal)
         .add_columns(CHANNEL_ID_COLUMN, PARTNERS_COLUMN, MEMBER_IDS_COLUMN)
-        .where(Project.id.in_(project_ids))
+        .where(match_ids(Project.id, project_ids))
     )
 
 

@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from liaise.access.principal import Principal
 from liaise.access.tasks import select_readable_tasks
 from liaise.core.clock import get_current_date, get_day_start
+from liaise.core.models import match_ids
 from liaise.projects.models import Project
 from liaise.tasks.models import Task, TaskStatus
 
@@ -62,7 +63,7 @@ async def count_project_tasks(
             func.count().filter(Task.status == TaskStatus.DONE),
             func.count().filter(match_overdue_task(principal, time_zone)),
         )
-        .where(Task.project_id.in_(project_ids))
+        .where(match_ids(Task.project_id, project_ids))
         .group_by(Task.project_id)
     )
     counts = dict.fromkeys(project_ids, TaskCounts())

@@ -30,7 +30,7 @@ async def list_workspaces(
 ) -> Page[WorkspaceResponse]:
     statement = select_workspace_responses(user_id)
     rows, next_cursor = await fetch_page(session, statement, [Workspace.name, Workspace.id], query)
-    items = [WorkspaceResponse.model_validate(row) for row in rows]
+    items = [WorkspaceResponse.from_row(row) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
 
@@ -38,7 +38,7 @@ async def get_workspace(
     session: AsyncSession, principal: Principal, workspace_id: UUID
 ) -> WorkspaceResponse:
     statement = select_workspace_responses(principal.user_id).where(Workspace.id == workspace_id)
-    return WorkspaceResponse.model_validate((await session.execute(statement)).one())
+    return WorkspaceResponse.from_row((await session.execute(statement)).one())
 
 
 async def create_workspace(

@@ -10,6 +10,12 @@ down_revision = None
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
+    op.execute(
+        """
+        CREATE FUNCTION create_search_text(texts text[]) RETURNS text IMMUTABLE PARALLEL SAFE
+        RETURN lower(unaccent(array_to_string(texts, chr(10))) COLLATE "und-x-icu") COLLATE "default"
+        """
+    )
     op.create_table(
         "blobs",
         sa.Column("storage_key", sa.Text(), nullable=False),
@@ -311,6 +317,18 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("create_search_text(ARRAY[name, industry] || tags)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "search_name",
+            sa.Text(),
+            sa.Computed("create_search_text(ARRAY[name])", persisted=True),
+            nullable=False,
+        ),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -411,6 +429,12 @@ def upgrade() -> None:
         sa.Column("keywords", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("custom_group_id", sa.Uuid(), nullable=True),
         sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("create_search_text(ARRAY[name] || keywords)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("creator_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_projects_creator_id")),
