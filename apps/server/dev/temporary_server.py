@@ -56,7 +56,9 @@ async def run_workers(
             await worker.wait()
 
 
-async def serve_until_signal(ports: list[int], seed: Callable[[DevSettings], Awaitable[None]]) -> None:
+async def serve_until_signal(
+    ports: list[int], seed: Callable[[DevSettings], Awaitable[None]]
+) -> None:
     stop_event = asyncio.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         asyncio.get_running_loop().add_signal_handler(signal_number, stop_event.set)

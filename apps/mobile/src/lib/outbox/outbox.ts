@@ -5,11 +5,19 @@ import { ApiError, hasStatus, isRetryableError } from '../api'
 import { getBackoffDelay } from '../backoff'
 import type { OutboxEntry, OutboxItem, OutboxOperation, OutboxStorage } from './types'
 
+// While a backlog drains, deliveries reach the screens in batches, at most this far apart.
+const BATCH_INTERVAL_MS = 500
+
 /** One account's persisted queue of writes, sent one at a time and in order. */
 export class Outbox {
-  /** Holds only what storage holds: an item is persisted before the UI can show it. */
+  /** What screens show. An item is persisted before it appears here. */
   readonly store = createStore<{ items: OutboxItem[] }>(() => ({ items: [] }))
 
+  /** What storage holds. It is ahead of `store` by changes that no screen needs at once. */
+  items: OutboxItem[] = []
+
+  /** Results of delivered items that are still stored. A replay of one is harmless. */
+  private readonly resultByItemId = new Map<string, unknown>()
   private lastChange: Promise<unknown> = Promise.resolve()
   private isRunning = false
   private isFlushing = false
@@ -22,14 +30,13 @@ export class Outbox {
     private readonly operations: OutboxOperation[],
   ) {}
 
-  get items(): OutboxItem[] {
-    return this.store.getState().items
-  }
-
   async start(): Promise<void> {
     this.isRunning = true
     this.unsubscribeFromOnline = onlineManager.subscribe(() => this.flush())
-    await this.change(async () => this.store.setState({ items: await this.storage.loadItems() }))
+    await this.change(async () => {
+      this.items = await this.storage.loadItems()
+      this.publishItems()
+    })
   }
 
   /** Stops sending. The stored items stay. */
@@ -122,10 +129,7 @@ export class Outbox {
     clearTimeout(this.retryTimer)
     this.retryTimer = undefined
     try {
-      while (this.canSend() && this.getNextItem()) {
-        await this.sendNextItem()
-        this.failureCount = 0
-      }
+      while (this.canSend() && this.items.some((item) => !item.failure)) await this.sendBatch()
     } catch {
       // A transient request or storage error. The item keeps its index and is sent again.
       if (this.isRunning) {
@@ -136,31 +140,59 @@ export class Outbox {
     }
   }
 
+  private async sendBatch(): Promise<void> {
+    const deadline = Date.now() + BATCH_INTERVAL_MS
+    // A slow request does not hold back the deliveries before it.
+    const timer = setTimeout(() => this.applyResults().catch(() => undefined), BATCH_INTERVAL_MS)
+    try {
+      while (this.canSend() && this.getNextItem() && Date.now() < deadline) {
+        await this.sendNextItem()
+        this.failureCount = 0
+      }
+    } finally {
+      clearTimeout(timer)
+      await this.applyResults()
+    }
+  }
+
   private async sendNextItem(): Promise<void> {
     const item = await this.change(async () => {
       const next = this.getNextItem()
-      if (next && !next.isAttempted) await this.save({ ...next, isAttempted: true })
+      if (next && !next.isAttempted) await this.persist({ ...next, isAttempted: true })
       return next
     })
     if (!item || !this.canSend()) return
 
     const operation = this.getOperation(item)
-    let result: unknown
     try {
-      result = await operation.send(item)
+      this.resultByItemId.set(item.id, await operation.send(item))
     } catch (error) {
       return this.handleSendError(item, error)
     }
-    await this.change(async () => {
-      // After a stop the cache can belong to another account. The item is replayed later.
+    // The next item may depend on this result.
+    if (operation.rebase) await this.applyResults()
+  }
+
+  /** Moves the delivered items from the outbox to the query cache. */
+  private applyResults(): Promise<void> {
+    return this.change(async () => {
+      const delivered = this.items.filter(({ id }) => this.resultByItemId.has(id))
+      const getResult = ({ id }: OutboxItem) => this.resultByItemId.get(id)
+      for (const item of delivered) await this.rebaseSuccessors(item, getResult(item))
+      // After a stop the cache can belong to another account. The items are replayed later.
       if (!this.isRunning) return
-      for (const successor of this.listEntityItems(item.entityId)) {
-        if (!operation.rebase || successor.sequence <= item.sequence) continue
-        await this.save({ ...successor, payload: operation.rebase(successor, result) })
-      }
-      operation.applyResult(item, result)
-      await this.remove([item])
+      for (const item of delivered) this.getOperation(item).applyResult(item, getResult(item))
+      await this.remove(delivered)
+      for (const { id } of delivered) this.resultByItemId.delete(id)
     })
+  }
+
+  private async rebaseSuccessors(item: OutboxItem, result: unknown): Promise<void> {
+    const { rebase } = this.getOperation(item)
+    for (const successor of this.listEntityItems(item.entityId)) {
+      if (!rebase || !this.isRunning || successor.sequence <= item.sequence) continue
+      await this.save({ ...successor, payload: rebase(successor, result) })
+    }
   }
 
   private async handleSendError(item: OutboxItem, error: unknown): Promise<void> {
@@ -186,19 +218,29 @@ export class Outbox {
   }
 
   private async save(item: OutboxItem): Promise<void> {
+    await this.persist(item)
+    this.publishItems()
+  }
+
+  private async persist(item: OutboxItem): Promise<void> {
     await this.storage.saveItem(item).catch((cause) => {
       const message = `Outbox item id=${item.id} could not be stored.`
       throw Object.assign(new Error(message, { cause }), { code: 'storage_full' })
     })
     const items = [...this.items.filter(({ id }) => id !== item.id), item]
-    this.store.setState({ items: items.sort((first, second) => first.sequence - second.sequence) })
+    this.items = items.sort((first, second) => first.sequence - second.sequence)
   }
 
   private async remove(removed: OutboxItem[]): Promise<void> {
     if (removed.length === 0) return
     await this.storage.deleteItems(removed)
     const removedIds = new Set(removed.map(({ id }) => id))
-    this.store.setState({ items: this.items.filter(({ id }) => !removedIds.has(id)) })
+    this.items = this.items.filter(({ id }) => !removedIds.has(id))
+    this.publishItems()
+  }
+
+  private publishItems(): void {
+    this.store.setState({ items: this.items })
   }
 
   private requeue(item: OutboxItem): OutboxItem {
@@ -210,7 +252,7 @@ export class Outbox {
   }
 
   private getNextItem(): OutboxItem | undefined {
-    return this.items.find((item) => !item.failure)
+    return this.items.find((item) => !item.failure && !this.resultByItemId.has(item.id))
   }
 
   private getNextSequence(): number {
