@@ -1,0 +1,140 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import ArrowDown from 'lucide-react-native/icons/arrow-down'
+import { useCallback, useEffect, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { type NativeScrollEvent, StyleSheet, View } from 'react-native'
+import { Button, IconButton, Text } from '../../components'
+import { showToast } from '../../stores/overlays'
+import { size, spacing } from '../../theme'
+import type { MessageEntry } from './list-entries'
+import type { Quote } from './message'
+import type { MessageActions } from './message-actions'
+import { MessageRow } from './message-row'
+import type { ChannelMessages } from './use-channel-messages'
+
+/** As a fraction of the list's height. Within it of the end, the list follows new messages. */
+const END_THRESHOLD = 0.25
+const HIGHLIGHT_DURATION_MS = 1_500
+
+const POSITION_OPTIONS = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: END_THRESHOLD,
+  animateAutoScrollToBottom: false,
+}
+
+const getEntryKey = ({ message }: MessageEntry) => message.id
+
+function getEntryType({ message, isFirstOfGroup }: MessageEntry): string {
+  if (message.attachments.length > 0) return 'attachment'
+  return isFirstOfGroup ? 'first' : 'continuation'
+}
+
+function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
+  const distance = contentSize.height - contentOffset.y - layoutMeasurement.height
+  return distance <= layoutMeasurement.height * END_THRESHOLD
+}
+
+/** Keeps one height in each state, so that the rows below it never move. */
+function HistoryStart({ messages }: { messages: ChannelMessages }) {
+  const { t } = useTranslation()
+  return (
+    <View style={styles.start}>
+      {messages.hasOlder ? (
+        <Button
+          label={t('chat.history.loadOlder')}
+          variant="ghost"
+          isCompact
+          isBusy={messages.isLoadingOlder}
+          onPress={messages.loadOlder}
+          requiresConnection
+        />
+      ) : (
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
+          {messages.query.data && t('chat.history.start')}
+        </Text>
+      )}
+    </View>
+  )
+}
+
+type Props = {
+  messages: ChannelMessages
+  actions: MessageActions
+  isAtEnd: boolean
+  onIsAtEndChange(isAtEnd: boolean): void
+  /** The number of other people's messages that are below the viewport and unread. */
+  unreadCount: number
+}
+
+export function MessageList({ messages, actions, isAtEnd, onIsAtEndChange, unreadCount }: Props) {
+  const { entries } = messages
+  const { t } = useTranslation()
+  const listRef = useRef<FlashListRef<MessageEntry>>(null)
+  const [highlightedId, setHighlightedId] = useState<string>()
+  const scrollToEnd = useCallback(() => listRef.current?.scrollToEnd({ animated: false }), [])
+
+  const lastMessage = entries.at(-1)?.message
+  const lastUnsentId = lastMessage?.isUnsent ? lastMessage.id : undefined
+  useEffect(() => {
+    if (lastUnsentId) scrollToEnd()
+  }, [lastUnsentId, scrollToEnd])
+
+  useEffect(() => {
+    if (!highlightedId) return
+    const timer = setTimeout(() => setHighlightedId(undefined), HIGHLIGHT_DURATION_MS)
+    return () => clearTimeout(timer)
+  }, [highlightedId])
+
+  const scrollToQuote = useCallback(
+    ({ id }: Quote) => {
+      const list = listRef.current
+      const index = list?.props.data?.findIndex((entry) => entry.message.id === id) ?? -1
+      if (index < 0) return showToast({ message: t('chat.history.notLoaded') })
+      void list?.scrollToIndex({ index, animated: true, viewPosition: 0.5 })
+      setHighlightedId(id)
+    },
+    [t],
+  )
+
+  return (
+    // The keyboard and a growing composer shorten the list, which must keep showing its end.
+    <View onLayout={() => isAtEnd && scrollToEnd()} style={styles.container}>
+      <FlashList
+        ref={listRef}
+        data={entries}
+        keyExtractor={getEntryKey}
+        getItemType={getEntryType}
+        renderItem={({ item }) => (
+          <MessageRow
+            {...item}
+            actions={actions}
+            isHighlighted={item.message.id === highlightedId}
+            onOpenQuote={scrollToQuote}
+          />
+        )}
+        maintainVisibleContentPosition={POSITION_OPTIONS}
+        onStartReached={messages.loadOlder}
+        onStartReachedThreshold={1}
+        onScroll={({ nativeEvent }) => onIsAtEndChange(isNearEnd(nativeEvent))}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        ListHeaderComponent={<HistoryStart messages={messages} />}
+      />
+      {!isAtEnd && (
+        <IconButton
+          icon={ArrowDown}
+          label={t('chat.history.jumpToLatest')}
+          badgeCount={unreadCount}
+          onPress={scrollToEnd}
+          style={styles.jump}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  start: { height: size.row, alignItems: 'center', justifyContent: 'center' },
+  jump: { position: 'absolute', right: spacing.lg, bottom: spacing.sm },
+})
