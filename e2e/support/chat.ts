@@ -64,6 +64,23 @@ export async function createPhoto(app: App, name = 'Shelf.jpg') {
   return { name, mimeType: 'image/jpeg', buffer: await app.page.screenshot({ type: 'jpeg' }) }
 }
 
+/** Records one second of a 300 × 150 canvas. */
+export async function createVideo(app: App) {
+  const bytes = await app.page.evaluate(async () => {
+    const canvas = document.createElement('canvas')
+    const timer = setInterval(() => canvas.getContext('2d')?.fillRect(0, 0, 300, 150), 50)
+    const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/webm' })
+    recorder.onstart = () => setTimeout(() => recorder.stop(), 1_000)
+    recorder.start()
+    const { data } = await new Promise<BlobEvent>((resolve) => {
+      recorder.ondataavailable = resolve
+    })
+    clearInterval(timer)
+    return Array.from(new Uint8Array(await data.arrayBuffer()))
+  })
+  return { name: 'Walk-through.webm', mimeType: 'video/webm', buffer: Buffer.from(bytes) }
+}
+
 export function createDocument(name = 'Price list.pdf') {
   return { name, mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7 prices') }
 }

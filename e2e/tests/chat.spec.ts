@@ -1,3 +1,4 @@
+import type { Route } from '@playwright/test'
 import { expect, test } from '../support/app'
 import {
   chooseFiles,
@@ -9,6 +10,7 @@ import {
   openMessageMenu,
   sendMessage,
 } from '../support/chat'
+import { previewUrl } from '../support/environment'
 
 test('acceptance check 7: a message with an image reaches a device on another worker', async ({
   openApp,
@@ -67,6 +69,23 @@ test('a message that is edited and deleted during a disconnect shows as deleted'
   await expect(app.findText(/wording/)).toHaveCount(0)
 })
 
+test('after a restart, a stored channel catches up without being opened', async ({ openApp }) => {
+  const { owner, member, postMessage } = await createGroup()
+  await postMessage(member, 'Before the restart')
+  const app = await openApp({ actor: owner })
+  const readStoredHistory = () =>
+    app.page.evaluate(
+      () => Object.entries(localStorage).find(([key]) => key.includes('"message"'))?.[1],
+    )
+  await openChannel(app)
+  await expect.poll(readStoredHistory).toContain('Before the restart')
+
+  await app.page.goto('about:blank')
+  await postMessage(member, 'While it was closed')
+  await app.page.goto(previewUrl)
+  await expect.poll(readStoredHistory).toContain('While it was closed')
+})
+
 test('a deleted message leaves the preview and the channel', async ({ openApp }) => {
   const { owner, member, postMessage } = await createGroup()
   await postMessage(member, 'Earlier')
@@ -104,10 +123,8 @@ test('the list holds its position when older and newer messages arrive', async (
   const { owner, member, postMessage } = await createGroup()
   for (let index = 1; index <= 120; index++) await postMessage(member, `Message ${index}`)
   const app = await openApp({ actor: owner })
-  const olderPage = Promise.withResolvers<void>()
-  await app.page.route(/messages\?cursor=/, (route) =>
-    olderPage.promise.then(() => route.continue()),
-  )
+  const heldRoutes: Route[] = []
+  await app.page.route(/messages\?cursor=/, (route) => heldRoutes.push(route))
   await openChannel(app)
   await expect(app.findText('Message 120')).toBeInViewport()
 
@@ -120,7 +137,7 @@ test('the list holds its position when older and newer messages arrive', async (
   const getAnchorY = async () => (await anchor.boundingBox())?.y ?? Number.NaN
   const initialY = await getAnchorY()
 
-  olderPage.resolve()
+  await heldRoutes[0]?.continue()
   await expect(app.findText('Message 70')).toBeVisible()
   await postMessage(member, 'Newest')
   await expect(app.find('button', 'Jump to latest')).toHaveText('1')
@@ -128,6 +145,27 @@ test('the list holds its position when older and newer messages arrive', async (
 
   await app.press('Jump to latest')
   await expect(app.findText('Newest')).toBeInViewport()
+})
+
+test('a button leads to the first unread message when it is off screen', async ({ openApp }) => {
+  const { owner, member, postMessage } = await createGroup()
+  for (let index = 1; index <= 45; index++) await postMessage(member, `Message ${index}`)
+  const app = await openApp({ actor: owner })
+  await openChannel(app)
+  await app.press('First new message')
+  await expect(app.findText('New · Today')).toBeInViewport()
+  await expect(app.find('button', 'First new message')).toBeHidden()
+})
+
+test('the list follows a long message that arrives at its end', async ({ openApp }) => {
+  const { owner, member, postMessage } = await createGroup()
+  for (let index = 1; index <= 40; index++) await postMessage(owner, `Message ${index}`)
+  const app = await openApp({ actor: owner })
+  await openChannel(app)
+  await expect(app.findText('Message 40')).toBeInViewport()
+  await postMessage(member, 'A line\n'.repeat(20))
+  await postMessage(member, 'The end')
+  await expect(app.findText('The end')).toBeInViewport()
 })
 
 test('a reply, a mention, a reaction and an edit reach the other person', async ({ openApp }) => {

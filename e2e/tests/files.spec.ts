@@ -1,7 +1,7 @@
 import { rm, truncate, writeFile } from 'node:fs/promises'
 import { Actor } from '../support/api'
 import { type App, expect, type OpenOptions, test } from '../support/app'
-import { chooseFiles, createDocument, createPhoto } from '../support/chat'
+import { chooseFiles, createDocument, createPhoto, createVideo } from '../support/chat'
 
 async function openFiles(openApp: (options: OpenOptions) => Promise<App>) {
   const owner = await Actor.createOwner()
@@ -68,6 +68,14 @@ test('a double tap zooms a picture in the viewer', async ({ openApp }) => {
   await expect(picture).toHaveJSProperty('naturalWidth', 390)
   await app.page.mouse.dblclick(195, 400, { delay: 40 })
   await expect.poll(async () => (await picture.boundingBox())?.width).toBeCloseTo(390 * 2.5)
+})
+
+test('a video gets a poster and plays in the viewer', async ({ openApp }) => {
+  const { app, listFiles } = await openFiles(openApp)
+  await chooseFiles(app, 'Photos', await createVideo(app))
+  await app.press(/^Walk-through\.webm/)
+  await expect(app.page.locator('video')).toHaveJSProperty('ended', true)
+  expect(await listFiles()).toMatchObject([{ hasThumbnail: true, width: 300, height: 150 }])
 })
 
 test('an avatar is set and removed', async ({ openApp }) => {

@@ -31,7 +31,7 @@ export function Composer({ channel, writer }: { channel: Channel; writer: Messag
   const isEditing = composer.draft.edit !== null
   const inputRef = useRef<TextInput>(null)
   const [isPanelOpen, setIsPanelOpen] = useState(false)
-  // Typing does not change the cursor's distance from the end, whichever event comes first.
+  // The cursor is kept as its distance from the end, which completing a mention does not change.
   const [suffixLength, setSuffixLength] = useState(0)
   const latestBody = useRef(body)
   latestBody.current = body

@@ -163,9 +163,11 @@ it('equals a fresh fetch after any series of writes, disconnects, restarts and l
   return fc.assert(
     fc.asyncProperty(steps, async (series) => {
       const device = new Device(new ChannelModel())
-      for (const [name, selector, isOwn] of series) await STEPS[name](device, selector, isOwn)
+      for (const [name, selector, isOwn] of [...series, ['connect']]) {
+        await STEPS[name](device, selector, isOwn)
+        await flushPromises()
+      }
 
-      device.connect()
       await device.deliverAll()
       while (getOlderCursor(device.history)) {
         void device.sync.loadOlderPage()

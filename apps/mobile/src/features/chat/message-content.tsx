@@ -68,7 +68,7 @@ function MessageBody({ message, actions }: Props) {
 function FailureActions({ message, actions }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
-  const buttonProps = { variant: 'outline', isCompact: true } as const
+  const buttonProps = { variant: 'outline', isCompact: true, style: styles.button } as const
   return (
     <>
       <Text role="alert" variant="caption" color="danger">
@@ -78,8 +78,9 @@ function FailureActions({ message, actions }: Props) {
       </Text>
       <View style={styles.wrap}>
         <Button
+          {...buttonProps}
+          variant="primary"
           label={t('common.retry')}
-          isCompact
           onPress={() => actions.writer.retryFailedWrites(message.id).catch(showErrorToast)}
         />
         {message.body !== '' && (
@@ -142,6 +143,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderLeftWidth: size.underline,
     borderColor: colors.primary,
   },
+  button: { paddingHorizontal: spacing.md },
   link: { textDecorationLine: 'underline' },
   mention: { fontFamily: fontFamily.bold },
   deleted: { fontStyle: 'italic' },

@@ -1,5 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
+import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import { useCallback, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type NativeScrollEvent, StyleSheet, View } from 'react-native'
@@ -67,7 +68,7 @@ type Props = {
 }
 
 export function MessageList({ messages, actions, isAtEnd, onIsAtEndChange, unreadCount }: Props) {
-  const { entries } = messages
+  const { entries, firstUnreadSequence = Number.POSITIVE_INFINITY } = messages
   const { t } = useTranslation()
   const listRef = useRef<FlashListRef<MessageEntry>>(null)
   const [highlightedId, setHighlightedId] = useState<string>()
@@ -84,6 +85,18 @@ export function MessageList({ messages, actions, isAtEnd, onIsAtEndChange, unrea
     const timer = setTimeout(() => setHighlightedId(undefined), HIGHLIGHT_DURATION_MS)
     return () => clearTimeout(timer)
   }, [highlightedId])
+
+  // Until its divider has been on screen, a button leads to the first unread message.
+  const unreadIndex = entries.findIndex(({ message }) => message.sequence >= firstUnreadSequence)
+  const [topmostSeenSequence, setTopmostSeenSequence] = useState<number>()
+  const isUnreadAbove = firstUnreadSequence < (topmostSeenSequence ?? 0)
+  const recordViewableRows = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<MessageEntry>[] }) => {
+      const sequence = viewableItems[0]?.item?.message.sequence
+      if (sequence) setTopmostSeenSequence((current = sequence) => Math.min(current, sequence))
+    },
+    [],
+  )
 
   const scrollToQuote = useCallback(
     ({ id }: Quote) => {
@@ -116,10 +129,20 @@ export function MessageList({ messages, actions, isAtEnd, onIsAtEndChange, unrea
         onStartReached={messages.loadOlder}
         onStartReachedThreshold={1}
         onScroll={({ nativeEvent }) => onIsAtEndChange(isNearEnd(nativeEvent))}
+        onViewableItemsChanged={recordViewableRows}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         ListHeaderComponent={<HistoryStart messages={messages} />}
       />
+      {isUnreadAbove && (
+        <Button
+          label={t('chat.history.jumpToUnread')}
+          icon={ArrowUp}
+          isCompact
+          onPress={() => listRef.current?.scrollToIndex({ index: unreadIndex })}
+          style={styles.unread}
+        />
+      )}
       {!isAtEnd && (
         <IconButton
           icon={ArrowDown}
@@ -136,5 +159,6 @@ export function MessageList({ messages, actions, isAtEnd, onIsAtEndChange, unrea
 const styles = StyleSheet.create({
   container: { flex: 1 },
   start: { height: size.row, alignItems: 'center', justifyContent: 'center' },
+  unread: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
   jump: { position: 'absolute', right: spacing.lg, bottom: spacing.sm },
 })

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, Pressable, View } from 'react-native'
 import { Avatar, GuestBadge, Icon, Text } from '../../components'
 import { formatDay, formatTime } from '../../lib/dates'
+import { joinCaption } from '../../lib/text'
 import { createStyles, size, spacing, useTheme } from '../../theme'
 import { getPersonName } from '../people/person-name'
 import type { MessageEntry } from './list-entries'
@@ -41,12 +42,15 @@ export const MessageRow = memo(function MessageRow(props: Props) {
   const styles = useStyles()
   const createdAt = new Date(message.createdAt)
   const author = { ...message.author, displayName: getPersonName(message.author) }
+  const dividerLabel = joinCaption(
+    props.isFirstUnread && t('chat.newDivider'),
+    props.isFirstOfDay && formatDay(createdAt),
+  )
   const isMentioned = message.mentions.some(({ userId }) => userId === actions.userId)
 
   return (
     <View style={isFirstOfGroup && styles.group}>
-      {props.isFirstOfDay && <Divider label={formatDay(createdAt)} />}
-      {props.isFirstUnread && <Divider label={t('chat.newDivider')} isUnread />}
+      {dividerLabel !== '' && <Divider label={dividerLabel} isUnread={props.isFirstUnread} />}
       {/* Not one accessibility element, so that its links, files and reactions stay reachable. */}
       <Pressable
         accessible={false}

@@ -55,6 +55,7 @@ export function createMessageWriter(
 
   async function deleteMessage(id: string): Promise<void> {
     if (await outbox.cancelCreate(sendMessageOperation, id)) return
+    await discardFailedWrites(id)
     await outbox.enqueue(deleteMessageOperation, createEntry(id, {}))
   }
 

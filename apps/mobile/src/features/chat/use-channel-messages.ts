@@ -30,18 +30,21 @@ export function useChannelMessages(channel: Channel, isReading: boolean) {
   if (initialNewestSequence === undefined && history && query.fetchStatus === 'idle') {
     setInitialNewestSequence(newestMessage?.sequence ?? 0)
   }
-  const firstUnreadId = storedMessages.find(
+  const firstUnread = storedMessages.find(
     ({ sequence, authorId, deletedAt }) =>
       sequence > initialReadSequence &&
       sequence <= (initialNewestSequence ?? sequence) &&
       authorId !== userId &&
       !deletedAt,
-  )?.id
-
-  const entries = useMemo(
-    () => listEntries(applyPendingWrites(storedMessages, writes, userId), firstUnreadId),
-    [storedMessages, writes, userId, firstUnreadId],
   )
+
+  const hasOlder = getOlderCursor(history) !== null
+  const entries = useMemo(() => {
+    const messages = applyPendingWrites(storedMessages, writes, userId)
+    // A row's dividers and author line depend on its predecessor. The oldest loaded message waits
+    // for the next page, so that no row changes height when that page arrives.
+    return listEntries(messages, firstUnread?.id).slice(hasOlder ? 1 : 0)
+  }, [storedMessages, writes, userId, firstUnread?.id, hasOlder])
 
   const unreadMessageId =
     newestMessage && newestMessage.sequence > lastReadSequence ? newestMessage.id : undefined
@@ -53,10 +56,16 @@ export function useChannelMessages(channel: Channel, isReading: boolean) {
   }, [id, unreadMessageId, isReading, isOnline])
 
   const paging = useMutation({ mutationFn: () => getHistorySync(workspaceId, id).loadOlderPage() })
-  const hasOlder = getOlderCursor(history) !== null
   function loadOlder() {
     if (hasOlder && isOnline && !paging.isPending) paging.mutate()
   }
 
-  return { query, entries, hasOlder, isLoadingOlder: paging.isPending, loadOlder }
+  return {
+    query,
+    entries,
+    firstUnreadSequence: firstUnread?.sequence,
+    hasOlder,
+    isLoadingOlder: paging.isPending,
+    loadOlder,
+  }
 }

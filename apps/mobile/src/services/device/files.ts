@@ -9,11 +9,12 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker'
 import { shareAsync } from 'expo-sharing'
-import { createVideoPlayer } from 'expo-video'
+import { createVideoPlayer, type VideoPlayer } from 'expo-video'
 import { type FileService, type LocalFile, PermissionDeniedError, type PickOptions } from '../files'
 
 const JPEG_QUALITY = 0.85
 const MAX_POSTER_SIDE = 800
+const VIDEO_LOAD_TIMEOUT_MS = 5_000
 const DEFAULT_MIME_TYPE = 'application/octet-stream'
 
 const getRootDirectory = () => new Directory(Paths.cache, 'files')
@@ -57,6 +58,25 @@ async function saveImage(image: ImageRef, format: 'jpeg' | 'png', name: string) 
   }
 }
 
+/** On iOS a player returns no thumbnail until its source has loaded. */
+function waitUntilLoaded(player: VideoPlayer): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(stopWaiting, VIDEO_LOAD_TIMEOUT_MS)
+    const subscription = player.addListener('statusChange', checkStatus)
+    checkStatus(player)
+
+    function checkStatus({ status }: Pick<VideoPlayer, 'status'>) {
+      if (status === 'readyToPlay' || status === 'error') stopWaiting()
+    }
+
+    function stopWaiting() {
+      clearTimeout(timer)
+      subscription.remove()
+      resolve()
+    }
+  })
+}
+
 export const files: FileService = {
   async pickFiles(source, options) {
     if (source === 'documents') return pickDocuments(options)
@@ -89,9 +109,9 @@ export const files: FileService = {
   },
 
   async createPoster(video) {
-    const player = createVideoPlayer(null)
+    const player = createVideoPlayer(video.uri)
     try {
-      await player.replaceAsync(video.uri)
+      await waitUntilLoaded(player)
       const [frame] = await player.generateThumbnailsAsync([0], {
         maxWidth: MAX_POSTER_SIDE,
         maxHeight: MAX_POSTER_SIDE,
