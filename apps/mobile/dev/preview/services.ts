@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { getAdapter } from 'axios'
 import type { NetworkMonitor, Services } from '../../src/services/types'
 import { BrowserDateTimePicker } from './date-time-picker'
+import { BrowserVideoPlayer, browserFiles } from './files'
 import { incomingLinks, shareText } from './links'
+import './styles'
 
 const DEV_SERVER_PORT = 8000
 
@@ -28,5 +30,7 @@ export const previewServices: Services = {
   network,
   incomingLinks,
   shareText,
+  files: browserFiles,
+  VideoPlayer: BrowserVideoPlayer,
   DateTimePicker: BrowserDateTimePicker,
 }

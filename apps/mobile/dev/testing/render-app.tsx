@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { App } from '../../src/app'
 import type { Services } from '../../src/services/types'
 import { createApi } from './create-api'
+import { createFakeFiles } from './fake-files'
 import { FakeIncomingLinks } from './fake-links'
 import { createSocketFactory, type FakeSocket } from './fake-socket'
 import type { InMemoryApi } from './in-memory-api'
@@ -45,6 +46,8 @@ export async function renderApp({ api = createApi(), isSignedIn = true, services
     },
     incomingLinks: new FakeIncomingLinks(),
     shareText: async () => undefined,
+    files: createFakeFiles(),
+    VideoPlayer: () => null,
     DateTimePicker: () => null,
     ...services,
   }

@@ -1,35 +1,58 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useAppNavigation } from '../lib/navigation'
 import { size, spacing } from '../theme'
+import { Icon } from './icon'
 import { IconButton } from './icon-button'
 import { Text } from './text'
+import { Touchable } from './touchable'
 
 /** Headers grow less than content, so that large text leaves room for the content. */
 export const MAX_HEADER_FONT_SCALE = 1.3
 
-type HeaderProps = { title: string; caption?: string; actions?: ReactNode }
+type HeaderProps = {
+  title: string
+  caption?: string
+  actions?: ReactNode
+  /** Makes the title a button. */
+  titleAction?: { hint: string; onPress(): void }
+}
 
 /** The header of a pushed screen. */
-export function Header({ title, caption, actions }: HeaderProps) {
+export function Header({ title, caption, actions, titleAction }: HeaderProps) {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE }
+  const text = (
+    <>
+      <Text role="heading" variant="rowTitle" {...textProps}>
+        {title}
+      </Text>
+      {caption ? (
+        <Text variant="caption" color="muted" {...textProps}>
+          {caption}
+        </Text>
+      ) : null}
+    </>
+  )
   return (
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
-      <View style={[styles.title, styles.titleAfterButton]}>
-        <Text role="heading" variant="rowTitle" {...textProps}>
-          {title}
-        </Text>
-        {caption ? (
-          <Text variant="caption" color="muted" {...textProps}>
-            {caption}
-          </Text>
-        ) : null}
-      </View>
+      {titleAction ? (
+        <Touchable
+          accessibilityHint={titleAction.hint}
+          onPress={titleAction.onPress}
+          style={[styles.title, styles.titleButton]}
+        >
+          <View style={[styles.titleText, styles.titleAfterButton]}>{text}</View>
+          <Icon icon={ChevronRight} color="muted" size="sm" />
+        </Touchable>
+      ) : (
+        <View style={[styles.title, styles.titleAfterButton]}>{text}</View>
+      )}
       {actions}
     </View>
   )
@@ -68,5 +91,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   title: { flex: 1 },
+  titleButton: {
+    minHeight: size.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  titleText: { flexShrink: 1 },
   titleAfterButton: { paddingLeft: spacing.xs },
 })

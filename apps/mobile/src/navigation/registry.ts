@@ -1,6 +1,11 @@
 // What each feature contributes to the app.
 
 import { authScreens } from '../features/auth/routes'
+import { chatOperations } from '../features/chat/operations'
+import { startChat } from '../features/chat/process'
+import { chatScreens } from '../features/chat/routes'
+import { startFileTransfers } from '../features/files/process'
+import { fileScreens } from '../features/files/routes'
 import { inviteLinkScreens, inviteScreens } from '../features/invites/routes'
 import { offlineScreens } from '../features/offline/routes'
 import { partnerScreens } from '../features/partners/routes'
@@ -36,11 +41,13 @@ export const WORKSPACE_SCREENS: Screens = {
   ...partnerScreens,
   ...projectScreens,
   ...taskScreens,
+  ...chatScreens,
+  ...fileScreens,
 }
 
-export const OUTBOX_OPERATIONS: OutboxOperation[] = [...taskOperations]
+export const OUTBOX_OPERATIONS: OutboxOperation[] = [...taskOperations, ...chatOperations]
 
 /** Starts after the account's cache is restored, and returns the function that stops it. */
 type AccountProcess = (account: { session: Session; services: Services }) => () => void
 
-export const ACCOUNT_PROCESSES: AccountProcess[] = [startLiveUpdates]
+export const ACCOUNT_PROCESSES: AccountProcess[] = [startLiveUpdates, startChat, startFileTransfers]

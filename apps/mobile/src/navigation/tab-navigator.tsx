@@ -2,6 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round'
 import FolderKanban from 'lucide-react-native/icons/folder-kanban'
 import House from 'lucide-react-native/icons/house'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
+import { useUnreadCount } from '../features/chat/channel-queries'
+import { ChatScreen } from '../features/chat/chat-screen'
 import { HomeScreen } from '../features/home/home-screen'
 import { ProfileScreen } from '../features/profile/profile-screen'
 import { ProjectsTabScreen } from './projects-tab-screen'
@@ -12,14 +15,16 @@ const Tabs = createBottomTabNavigator()
 const TABS = [
   { name: 'Home', icon: House, component: HomeScreen },
   { name: 'Projects', icon: FolderKanban, component: ProjectsTabScreen },
+  { name: 'Chat', icon: MessageCircle, component: ChatScreen },
   { name: 'Profile', icon: CircleUserRound, component: ProfileScreen },
 ] as const
 
 export function TabNavigator() {
+  const badgeCounts = { Chat: useUnreadCount() }
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} tabs={TABS} />}
+      tabBar={(props) => <TabBar {...props} tabs={TABS} badgeCounts={badgeCounts} />}
     >
       {TABS.map(({ name, component }) => (
         <Tabs.Screen key={name} name={name} component={component} />

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios'
 import type { ComponentType } from 'react'
+import type { FileService, VideoPlayerProps } from './files'
 import type { IncomingLinks, ShareText } from './links'
 
 export type SecretStorage = {
@@ -36,5 +37,7 @@ export type Services = {
   network: NetworkMonitor
   incomingLinks: IncomingLinks
   shareText: ShareText
+  files: FileService
+  VideoPlayer: ComponentType<VideoPlayerProps>
   DateTimePicker: ComponentType<DateTimePickerProps>
 }

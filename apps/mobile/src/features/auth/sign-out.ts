@@ -3,6 +3,8 @@ import { api } from '../../lib/api'
 import type { Outbox } from '../../lib/outbox'
 import type { Services } from '../../services/types'
 import { requestConfirmation } from '../../stores/overlays'
+import { useSessionStore } from '../../stores/session'
+import { eraseDrafts } from '../chat/drafts'
 import { endSession } from './session'
 
 /** Warns if there is unsent work. Resolves to false if the user chooses to keep it. */
@@ -17,8 +19,14 @@ export async function confirmSignOut(outbox: Outbox): Promise<boolean> {
   })
 }
 
+/** Erases what the user typed and has not sent. Revocation never does. */
+export async function eraseUnsentWork(outbox: Outbox): Promise<void> {
+  const { session } = useSessionStore.getState()
+  await Promise.all([outbox.erase(), session && eraseDrafts(session)])
+}
+
 export async function signOut(services: Services, outbox: Outbox): Promise<void> {
-  await outbox.erase()
+  await eraseUnsentWork(outbox)
   // Signing out works offline too. The auth session then expires on the server by itself.
   api.post('/auth/logout', {}).catch(() => undefined)
   await endSession(services)

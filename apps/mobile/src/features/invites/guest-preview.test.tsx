@@ -37,7 +37,7 @@ it('names a former partner before a guest is added to a project', async () => {
       {
         projectId: PROJECT_ID,
         projectName: 'Spring launch',
-        history: { taskCount: 1, fileCount: 0, eventCount: 0 },
+        history: { taskCount: 1, fileCount: 0, eventCount: 0, noteCount: 0, messageCount: 0 },
         otherPartners: [{ id: 'fabrikam', name: 'Fabrikam', involvement: 'former' }],
         otherGuests: [],
       },

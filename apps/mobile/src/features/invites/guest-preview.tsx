@@ -35,6 +35,8 @@ function ProjectPreview({ preview }: { preview: Schemas['ProjectGuestPreview'] }
             t('invites.preview.tasks', { count: history.taskCount }),
             t('invites.preview.files', { count: history.fileCount }),
             t('invites.preview.events', { count: history.eventCount }),
+            t('invites.preview.notes', { count: history.noteCount }),
+            t('invites.preview.messages', { count: history.messageCount }),
           )}
         </Text>
       </View>

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native'
-import { Avatar, QueryContent, Skeleton, SkeletonBlock, Text } from '../../components'
+import { QueryContent, Skeleton, SkeletonBlock, Text } from '../../components'
 import { size, spacing } from '../../theme'
 import { useAccount } from '../auth/queries'
+import { AvatarEditor } from '../files/avatar-editor'
 
 export function ProfileHeader() {
   return (
@@ -15,7 +16,7 @@ export function ProfileHeader() {
     >
       {(account) => (
         <View style={styles.identity}>
-          <Avatar person={account} size="lg" />
+          <AvatarEditor />
           <View style={styles.names}>
             <Text variant="title" numberOfLines={2}>
               {account.displayName}

@@ -6,6 +6,7 @@ import { useOutbox } from '../../lib/outbox'
 import { ACCOUNT_KEY, fetchAllPages, invalidateEntity, queryClient } from '../../lib/query'
 import { useServices } from '../../services/context'
 import { endSession } from '../auth/session'
+import { eraseUnsentWork } from '../auth/sign-out'
 import { workspacesQuery } from '../workspaces/queries'
 
 export type AuthSession = Schemas['AuthSessionResponse']
@@ -53,7 +54,7 @@ export function useDeleteAccount() {
   const outbox = useOutbox()
   return async (body: Schemas['AccountDelete']) => {
     await api.delete('/account', { body })
-    await outbox.erase()
+    await eraseUnsentWork(outbox)
     await endSession(services)
   }
 }

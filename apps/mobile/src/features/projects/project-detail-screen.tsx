@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next'
 import { Banner, FallbackScreen, Header, Screen, SubTabs } from '../../components'
 import { useIsStaff } from '../../hooks/use-workspace'
 import type { ScreenProps } from '../../lib/navigation'
+import { ProjectChannel } from '../chat/project-channel'
+import { AddFilesButton, ProjectFiles } from '../files/project-files'
 import { NewTaskButton } from '../tasks/new-task-button'
 import { ProjectTasks } from '../tasks/project-tasks'
 import { formatProjectType } from './format'
@@ -20,9 +22,11 @@ type ProjectTab = {
 const TABS: Record<ProjectTabName, ProjectTab> = {
   overview: { Content: ProjectOverview, Action: ProjectMenuButton },
   tasks: { Content: ProjectTasks, Action: NewTaskButton },
+  files: { Content: ProjectFiles, Action: AddFilesButton },
+  channel: { Content: ProjectChannel, Action: ProjectMenuButton },
 }
 
-export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>) {
+export function ProjectDetailScreen({ route, navigation }: ScreenProps<'ProjectDetail'>) {
   const { t } = useTranslation()
   const isStaff = useIsStaff()
   const [tabName, setTabName] = useState<ProjectTabName>('overview')
@@ -30,6 +34,10 @@ export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>) {
   const project = query.data
   if (!project) return <FallbackScreen title={t('projects.detail.title')} query={query} />
 
+  const openTab = (name: ProjectTabName) =>
+    name === 'channel' && project.isMember
+      ? navigation.navigate('Channel', { channelId: project.channelId })
+      : setTabName(name)
   const { Content } = TABS[tabName]
   const Action = project.archived ? ProjectMenuButton : TABS[tabName].Action
   const choices = (Object.keys(TABS) as ProjectTabName[]).map((value) => ({
@@ -45,14 +53,14 @@ export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>) {
             caption={isStaff ? formatProjectType(project) : undefined}
             actions={<Action project={project} />}
           />
-          <SubTabs choices={choices} value={tabName} onChange={setTabName} />
+          <SubTabs choices={choices} value={tabName} onChange={openTab} />
         </>
       }
     >
       {project.archived && (
         <Banner message={t('projects.archived.banner')} icon={Archive} tone="muted" />
       )}
-      <Content project={project} onOpenTab={setTabName} />
+      <Content project={project} onOpenTab={openTab} />
     </Screen>
   )
 }

@@ -1,4 +1,5 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock'
+import Paperclip from 'lucide-react-native/icons/paperclip'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import {
@@ -29,7 +30,7 @@ const skeleton = (
   </Skeleton>
 )
 
-export function ProjectOverview({ project }: Props) {
+export function ProjectOverview({ project, onOpenTab }: Props) {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   return (
@@ -49,6 +50,14 @@ export function ProjectOverview({ project }: Props) {
                     filter: { projectId: project.id, overdue: true },
                   })
                 }
+                isWide
+              />
+              <StatCard
+                label={t('projects.overview.files')}
+                value={dashboard.fileCount}
+                icon={Paperclip}
+                tone="info"
+                onPress={() => onOpenTab('files')}
                 isWide
               />
             </View>

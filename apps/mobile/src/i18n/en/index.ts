@@ -1,6 +1,8 @@
 import auth from './auth.json'
+import chat from './chat.json'
 import common from './common.json'
 import errors from './errors.json'
+import files from './files.json'
 import home from './home.json'
 import invites from './invites.json'
 import offline from './offline.json'
@@ -13,8 +15,10 @@ import workspaces from './workspaces.json'
 
 export const en = {
   auth,
+  chat,
   common,
   errors,
+  files,
   home,
   invites,
   offline,

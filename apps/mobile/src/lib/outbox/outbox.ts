@@ -132,6 +132,7 @@ export class Outbox {
       while (this.canSend() && this.items.some((item) => !item.failure)) await this.sendBatch()
     } catch {
       // A transient request or storage error. The item keeps its index and is sent again.
+      this.publishItems()
       if (this.isRunning) {
         this.retryTimer = setTimeout(() => this.flush(), getBackoffDelay(this.failureCount++))
       }

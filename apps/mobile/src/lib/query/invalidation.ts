@@ -27,7 +27,7 @@ const COALESCING_INTERVAL_MS = 250
 const repeatByHash = new Map<string, boolean>()
 
 /** Invalidates at once, then at most once an interval, so a burst of changes is not a burst of fetches. */
-function invalidateKey(queryKey: readonly string[]): void {
+export function invalidateKey(queryKey: readonly string[]): void {
   const hash = queryKey.join()
   const isRepeat = repeatByHash.has(hash)
   repeatByHash.set(hash, isRepeat)

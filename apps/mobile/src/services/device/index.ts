@@ -3,9 +3,11 @@ import { modelName } from 'expo-device'
 import { Platform } from 'react-native'
 import type { Services } from '../types'
 import { DateTimePicker } from './date-time-picker'
+import { files } from './files'
 import { incomingLinks, shareText } from './links'
 import { network } from './network'
 import { secretStorage } from './secret-storage'
+import { VideoPlayer } from './video-player'
 
 export const deviceServices: Services = {
   defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
@@ -16,5 +18,7 @@ export const deviceServices: Services = {
   network,
   incomingLinks,
   shareText,
+  files,
+  VideoPlayer,
   DateTimePicker,
 }
