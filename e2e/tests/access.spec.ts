@@ -42,7 +42,9 @@ test('acceptance check 6: guest scope', async ({ openApp }) => {
   await ownerApp.press('Invite contact')
   await ownerApp.fill('Email', email)
   await chooseProject(ownerApp, 'Spring launch')
-  await expect(ownerApp.findText('1 task · 0 files · 0 events')).toBeVisible()
+  await expect(
+    ownerApp.findText('1 task · 0 files · 0 events · 0 notes · 0 messages'),
+  ).toBeVisible()
   await expect(ownerApp.findText('Fabrikam is also in this project.')).toBeVisible()
   await ownerApp.press('Send invite')
   await expect(ownerApp.findText(`Invite sent to ${email}`)).toBeVisible()

@@ -34,6 +34,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 require('react-native-reanimated').setUpTests()
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 })
 
+// TanStack Query notifies components from a timer, outside the act() of any event.
+require('@tanstack/react-query').notifyManager.setNotifyFunction((notify) => {
+  require('@testing-library/react-native').act(notify)
+})
+
 afterEach(async () => {
   const { cleanup } = require('@testing-library/react-native')
   cleanup()
