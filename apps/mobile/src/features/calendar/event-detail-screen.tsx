@@ -19,6 +19,7 @@ import {
   Text,
   VisibilityBadge,
 } from '../../components'
+import { copyText } from '../../lib/clipboard'
 import { openLink } from '../../lib/links'
 import { type ScreenProps, useAppNavigation } from '../../lib/navigation'
 import { requestConfirmation, showErrorToast, showToast } from '../../stores/overlays'
@@ -31,7 +32,7 @@ import { LocationTile } from './event-row'
 import { formatEventTime, formatLocation, formatReminder } from './format'
 import { deleteEvent, useEvent } from './queries'
 
-/** Where the event takes place. */
+/** Opens a call link, and copies any other location. */
 function LocationRow({ event: { location, locationUrl } }: { event: CalendarEvent }) {
   const { t } = useTranslation()
   return (
@@ -39,7 +40,8 @@ function LocationRow({ event: { location, locationUrl } }: { event: CalendarEven
       title={formatLocation(location) ?? ''}
       caption={t(locationUrl ? 'calendar.callLink' : 'calendar.location')}
       leading={<LocationTile location={location} />}
-      onPress={locationUrl ? () => openLink(locationUrl) : undefined}
+      onPress={locationUrl ? () => openLink(locationUrl) : () => copyText(location ?? '')}
+      accessibilityHint={locationUrl ? undefined : t('common.copy')}
       hasChevron={Boolean(locationUrl)}
     />
   )

@@ -8,7 +8,7 @@ import { useIsStaff } from '../../hooks/use-workspace'
 import { fieldConstraints } from '../../lib/api'
 import type { ScreenProps } from '../../lib/navigation'
 import { showMenu } from '../../stores/overlays'
-import { useNotificationPermission } from '../notifications/permission'
+import { useRequestPermission } from '../notifications/permission'
 import type { CalendarEvent } from './event'
 import { EventAudienceFields } from './event-audience-fields'
 import { buildEventFields, getDefaultValues } from './event-form-values'
@@ -48,7 +48,7 @@ function ReminderField({
 export function EventFormScreen({ route: { params }, navigation }: ScreenProps<'EventForm'>) {
   const { t } = useTranslation()
   const { event } = params
-  const { requestPermission } = useNotificationPermission()
+  const requestPermission = useRequestPermission()
   const defaultValues = getDefaultValues(params, useIsStaff())
   const form = useForm({ defaultValues })
   const { control } = form

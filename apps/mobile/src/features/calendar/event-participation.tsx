@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { Section, SegmentedControl } from '../../components'
 import { showErrorToast } from '../../stores/overlays'
-import { useNotificationPermission } from '../notifications/permission'
+import { useRequestPermission } from '../notifications/permission'
 import {
   type CalendarEvent,
   isAttending,
@@ -15,7 +15,7 @@ import { useSetParticipation } from './queries'
 export function EventParticipation({ event }: { event: CalendarEvent }) {
   const { t } = useTranslation()
   const setParticipation = useSetParticipation(event)
-  const { requestPermission } = useNotificationPermission()
+  const requestPermission = useRequestPermission()
   const { isFollowing } = event
 
   function changeParticipation(participation: Participation) {

@@ -13,7 +13,7 @@ import { playSelectionHaptic } from '../../lib/haptics'
 import { joinCaption } from '../../lib/text'
 import { createStyles, radius, size, spacing } from '../../theme'
 
-const DAY_CIRCLE_SIZE = 36
+const DAY_CIRCLE_SIZE = 40
 
 type Props = { selectedDay: string; markedDays: Set<string>; onSelectDay(day: string): void }
 
@@ -49,7 +49,7 @@ function DayCell({
           {day.date.getDate()}
         </Text>
       </View>
-      <View style={[styles.dot, isMarked && styles.selected]} />
+      <View style={[styles.dot, isMarked && (isSelected ? styles.selectedDot : styles.selected)]} />
     </Touchable>
   )
 }
@@ -125,7 +125,7 @@ const useStyles = createStyles(({ colors, surfaces }) => ({
     paddingHorizontal: spacing.sm,
   },
   weekday: { flex: 1, paddingVertical: spacing.sm, textAlign: 'center' },
-  cell: { flex: 1, minHeight: size.control, alignItems: 'center', gap: spacing.xxs },
+  cell: { flex: 1, minHeight: size.touchTarget, alignItems: 'center' },
   circle: {
     width: DAY_CIRCLE_SIZE,
     height: DAY_CIRCLE_SIZE,
@@ -135,7 +135,8 @@ const useStyles = createStyles(({ colors, surfaces }) => ({
     // Android drops the radius of a view whose background is added later, unless it clips.
     overflow: 'hidden',
   },
-  dot: { width: spacing.xs, height: spacing.xs, borderRadius: radius.pill },
+  dot: { marginTop: -spacing.sm, width: spacing.xs, height: spacing.xs, borderRadius: radius.pill },
+  selectedDot: { backgroundColor: colors.onTone },
   today: { backgroundColor: surfaces.primary },
   selected: { backgroundColor: colors.primary },
 }))

@@ -1,12 +1,7 @@
 import Users from 'lucide-react-native/icons/users'
 import { useState } from 'react'
-import {
-  type FieldProps,
-  GuestBadge,
-  type PagedQueryState,
-  PickerField,
-  PickerSheet,
-} from '../../components'
+import { type FieldProps, type PagedQueryState, PickerField, PickerSheet } from '../../components'
+import { t } from '../../i18n'
 import { describeMember } from '../people/member-row'
 import { type Member, type Person, useMembers } from '../people/queries'
 import { useCandidates } from '../tasks/assignee-field'
@@ -42,13 +37,20 @@ function useProjectPeople(projectId: string, audience: Audience, search: string)
   return filterMembers(useCandidates(projectId, audience.isShared, search), audience)
 }
 
+export function formatPeople(people: Person[]): string {
+  return people
+    .map(({ displayName: name, role }) =>
+      role === 'guest' ? t('calendar.fields.guestName', { name }) : name,
+    )
+    .join(', ')
+}
+
 /** Chooses an event's invitees or a note's attendees, among those who could read it. */
 export function PeopleField(props: Props) {
   const { projectId, isShared, excludedId, value, onChange, confirmAddition, ...field } = props
   const [isOpen, setIsOpen] = useState(false)
   const audience = { projectId, isShared, excludedId }
   const selectedIds = value.map(({ userId }) => userId)
-  const guest = value.find(({ role }) => role === 'guest')
 
   async function togglePerson({ userId, displayName, avatarUrl, role, isFormerMember }: Member) {
     const person = { userId, displayName, avatarUrl, role, isFormerMember }
@@ -60,9 +62,8 @@ export function PeopleField(props: Props) {
     <>
       <PickerField
         {...field}
-        value={value.map(({ displayName }) => displayName).join(', ')}
+        value={formatPeople(value)}
         icon={Users}
-        accessory={guest && <GuestBadge person={guest} />}
         onPress={() => setIsOpen(true)}
         onClear={() => onChange([])}
       />

@@ -7,7 +7,7 @@ import { fieldConstraints, getErrorMessage } from '../../lib/api'
 import { validateText } from '../../lib/forms/validation'
 import { useOutbox } from '../../lib/outbox'
 import { showErrorToast } from '../../stores/overlays'
-import { createStyles, spacing, typography, useTheme } from '../../theme'
+import { createStyles, size, spacing, typography, useTheme } from '../../theme'
 import { getLineAtCursor } from './lines'
 import type { Note } from './note'
 import { NoteLinks } from './note-links'
@@ -61,11 +61,10 @@ export function NoteForm({ editor, note }: { editor: NoteEditor; note: Note }) {
         {note.canEdit ? (
           <TextInput
             {...inputProps}
-            multiline={false}
             aria-label={t('notes.fields.title')}
             placeholder={t('notes.fields.title')}
             value={note.title}
-            onChangeText={(title) => editor.changeNote({ title })}
+            onChangeText={(title) => editor.changeNote({ title: title.replace(/\n/g, ' ') })}
             autoFocus={isNew && !note.title}
             returnKeyType="next"
             submitBehavior="submit"
@@ -117,6 +116,6 @@ const useStyles = createStyles(({ colors }) => ({
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: 0, paddingBottom: spacing.hero },
   text: { padding: spacing.xs },
   input: { padding: spacing.xs, color: colors.text, outlineStyle: 'solid', outlineWidth: 0 },
-  title: { ...typography.title, minHeight: spacing.hero },
+  title: { ...typography.title, minHeight: size.touchTarget, paddingTop: spacing.sm },
   body: { ...typography.body, minHeight: BODY_MIN_HEIGHT },
 }))

@@ -9,7 +9,7 @@ import { Icon, IconTile, Row, RowGroup, VisibilityField } from '../../components
 import { useIsStaff } from '../../hooks/use-workspace'
 import { joinCaption } from '../../lib/text'
 import { spacing } from '../../theme'
-import { PeopleField } from '../calendar/people-field'
+import { formatPeople, PeopleField } from '../calendar/people-field'
 import { ProjectField } from '../projects/project-field'
 import { type Project, useProject } from '../projects/queries'
 import { EventField } from './event-field'
@@ -76,10 +76,7 @@ export function NoteLinks({ note, onChange }: Props) {
     t(`common.visibility.${note.visibility}`),
     note.projectName ?? t('calendar.fields.noProject'),
   )
-  const caption = joinCaption(
-    note.eventTitle,
-    note.attendees.map(({ displayName }) => displayName).join(', '),
-  )
+  const caption = joinCaption(note.eventTitle, formatPeople(note.attendees))
   return (
     <RowGroup>
       <Row

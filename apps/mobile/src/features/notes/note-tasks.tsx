@@ -37,10 +37,8 @@ export function NoteTasks({ noteId, isStored }: { noteId: string; isStored: bool
   )
 }
 
-type BarProps = { note: Note; line: string; saveInput(): Promise<void> }
-
 /** Returns the function that opens the task form with a line of `note`. */
-export function useCreateTaskFromLine(note: Note, saveInput: () => Promise<void>) {
+function useCreateTaskFromLine(note: Note, saveInput: () => Promise<void>) {
   const navigation = useAppNavigation()
   const project = useProject(note.projectId).data
   return async (line: string): Promise<void> => {
@@ -51,6 +49,8 @@ export function useCreateTaskFromLine(note: Note, saveInput: () => Promise<void>
     navigation.navigate('TaskForm', { project: project?.archived ? undefined : project, draft })
   }
 }
+
+type BarProps = { note: Note; line: string; saveInput(): Promise<void> }
 
 /** Stays above the keyboard, and offers to make a task of the line at the cursor. */
 export function TaskBar({ note, line, saveInput }: BarProps) {

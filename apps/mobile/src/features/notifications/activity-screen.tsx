@@ -24,7 +24,7 @@ import { createStyles, radius, spacing } from '../../theme'
 import { useWorkspaces } from '../workspaces/queries'
 import { KIND_STYLES } from './kinds'
 import { openNotification } from './notification-opener'
-import { useNotificationPermission } from './permission'
+import { usePermissionAction } from './permission'
 import { PermissionNotice } from './permission-notice'
 import {
   markAllNotificationsRead,
@@ -79,7 +79,7 @@ function ActivityRow({ notification }: { notification: Notification }) {
 export function ActivityScreen({ navigation }: ScreenProps<'Activity'>) {
   const { t } = useTranslation()
   const activity = useActivity()
-  const { isOff } = useNotificationPermission()
+  const isOff = usePermissionAction() !== null
   const actions = (
     <>
       {useUnreadNotificationCount() > 0 && (

@@ -16,7 +16,9 @@ const MAX_ALERT_COUNT = 5
 export function selectAlerts(alerts: Alert[]): Alert[] {
   return alerts
     .filter(({ target }) => !(target.type === 'channel' && isChannelOnScreen(target.id)))
-    .filter(({ target }, index, all) => all.findIndex((a) => a.target.id === target.id) === index)
+    .filter(
+      ({ target }, index, all) => all.findIndex((other) => other.target.id === target.id) === index,
+    )
     .slice(0, MAX_ALERT_COUNT)
     .reverse()
 }

@@ -3,20 +3,32 @@ import BellOff from 'lucide-react-native/icons/bell-off'
 import { useTranslation } from 'react-i18next'
 import { IconTile, Row } from '../../components'
 import { useAppNavigation } from '../../lib/navigation'
-import { useNotificationPermission } from './permission'
+import { usePermissionAction } from './permission'
 
-/** Profile's entry to the switches. Their screen links to the system's Settings. */
+/** Profile's entry to the switches, and the way to the permission while it is missing. */
 export function NotificationSettingsRow() {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
-  const { isOff } = useNotificationPermission()
+  const action = usePermissionAction()
   return (
-    <Row
-      title={t(isOff ? 'notifications.off' : 'notifications.settings.title')}
-      caption={t(isOff ? 'notifications.settings.offCaption' : 'notifications.settings.caption')}
-      leading={<IconTile icon={isOff ? BellOff : Bell} tone={isOff ? 'warning' : 'primary'} />}
-      onPress={() => navigation.navigate('NotificationSettings')}
-      hasChevron
-    />
+    <>
+      <Row
+        title={t('notifications.settings.title')}
+        caption={t('notifications.settings.caption')}
+        leading={<IconTile icon={Bell} />}
+        onPress={() => navigation.navigate('NotificationSettings')}
+        hasChevron
+      />
+      {action && (
+        <Row
+          title={t('notifications.off')}
+          titleColor="warning"
+          caption={action.label}
+          leading={<IconTile icon={BellOff} tone="warning" />}
+          onPress={action.onPress}
+          hasChevron
+        />
+      )}
+    </>
   )
 }

@@ -1,4 +1,5 @@
 import { queryOptions, useQuery } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
 import { queryClient } from '../../lib/query'
 import { useServices } from '../../services/context'
 import type { NotificationService } from '../../services/notifications'
@@ -15,23 +16,30 @@ export function createPermissionQuery(service: NotificationService) {
   })
 }
 
-export function useNotificationPermission() {
+/** Returns the function that shows the system's prompt, unless the user has already decided. */
+export function useRequestPermission(): () => void {
   const service = useServices().notifications
   const query = createPermissionQuery(service)
   const permission = useQuery(query).data
-
-  /** Shows the system's prompt, unless the user has already decided. */
-  function requestPermission(): void {
+  return () => {
     if (permission !== 'undetermined') return
     service
       .requestPermission()
       .then((result) => queryClient.setQueryData(query.queryKey, result), showErrorToast)
   }
+}
 
+/** The way to turn notifications on, or null if they are on. */
+export function usePermissionAction(): { label: string; onPress(): void } | null {
+  const { t } = useTranslation()
+  const service = useServices().notifications
+  const permission = useQuery(createPermissionQuery(service)).data
+  const requestPermission = useRequestPermission()
+  if (permission === 'undetermined')
+    return { label: t('notifications.turnOn'), onPress: requestPermission }
+  if (permission !== 'denied') return null
   return {
-    permission,
-    isOff: permission === 'denied' || permission === 'undetermined',
-    requestPermission,
-    openSettings: () => service.openSettings().catch(showErrorToast),
+    label: t('notifications.openSettings'),
+    onPress: () => service.openSettings().catch(showErrorToast),
   }
 }
