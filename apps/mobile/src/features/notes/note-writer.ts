@@ -70,11 +70,6 @@ export async function saveNote(outbox: Outbox, base: Note, draft: Note): Promise
   if (hasConflict || !(await outbox.amend(updateNoteOperation, note.id, () => payload))) {
     await outbox.enqueue(updateNoteOperation, { ...getTarget(note), payload })
   }
-  if (!hasConflict)
-    await discardWrites(
-      outbox,
-      writes.slice(0, -1).filter(({ failure }) => failure),
-    )
 }
 
 /** Replaces the note's unsent writes with one save of `resolved` on top of the server's `theirs`. */

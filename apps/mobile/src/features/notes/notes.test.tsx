@@ -112,6 +112,23 @@ it('keeps the text of a refused save, and sends it with the next edit', async ()
   expect(note).toMatchObject({ title: 'Launch', body: 'Decisions' })
 })
 
+it('forgets a refused save that a later one includes', async () => {
+  const { api, server } = await openNote()
+  let refuseSave: () => void
+  server.beforeSave = () =>
+    new Promise((_resolve, reject) => {
+      refuseSave = () => reject(new Refusal(422, 'validation_failed'))
+    })
+  await fill('Note', 'One')
+  await waitFor(() => expect(listPatches(api)).toHaveLength(1))
+  await fill('Note', 'One, two')
+  await act(async () => focusManager.setFocused(false))
+  server.beforeSave = async () => {}
+  await act(async () => refuseSave())
+  await screen.findByText('Saved')
+  expect(screen.getByDisplayValue('One, two')).toBeVisible()
+})
+
 it('replaces the other text when the user keeps their own in a conflict', async () => {
   const { note } = await causeConflict()
   await press('Keep mine')
