@@ -32,6 +32,17 @@ export class App {
     return this.page.getByText(text, { exact: true }).filter({ visible: true })
   }
 
+  /** The matching texts from top to bottom. A virtualized list's DOM is in no such order. */
+  async listTexts(text: RegExp): Promise<(string | null)[]> {
+    const lines = await this.findText(text).evaluateAll((elements) =>
+      elements.map((element) => ({
+        text: element.textContent,
+        top: element.getBoundingClientRect().top,
+      })),
+    )
+    return lines.sort((first, second) => first.top - second.top).map((line) => line.text)
+  }
+
   /** Presses the last match, which is the one in an open sheet. */
   press(name: Name, role: Role = 'button'): Promise<void> {
     return this.find(role, name).last().click()

@@ -5,6 +5,7 @@ import { BrowserDateTimePicker } from './date-time-picker'
 import { BrowserVideoPlayer, browserFiles } from './files'
 import { incomingLinks, shareText } from './links'
 import './styles'
+import { previewNotifications } from './notifications'
 
 const DEV_SERVER_PORT = 8000
 
@@ -32,5 +33,6 @@ export const previewServices: Services = {
   shareText,
   files: browserFiles,
   VideoPlayer: BrowserVideoPlayer,
+  notifications: previewNotifications,
   DateTimePicker: BrowserDateTimePicker,
 }

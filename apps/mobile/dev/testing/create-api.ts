@@ -27,5 +27,7 @@ export function createApi(role: Schemas['Role'] = 'owner'): InMemoryApi {
   api.setResponse('get', '/projects/{id}/dashboard', () => buildProjectDashboard())
   api.setResponse('get', '/workspaces/{id}/unread-summary', () => ({ unreadCount: 0 }))
   api.setResponse('get', '/notifications/unread-count', () => ({ unreadCount: 0 }))
+  api.setResponse('get', '/account/reminders', () => ({ items: [] }))
+  api.setResponse('put', '/account/device-token', () => undefined)
   return api
 }

@@ -5,6 +5,7 @@ import type { Services } from '../../src/services/types'
 import { createApi } from './create-api'
 import { createFakeFiles } from './fake-files'
 import { FakeIncomingLinks } from './fake-links'
+import { FakeNotifications } from './fake-notifications'
 import { createSocketFactory, type FakeSocket } from './fake-socket'
 import type { InMemoryApi } from './in-memory-api'
 import { USER_ID, WORKSPACE_ID } from './rows'
@@ -48,6 +49,7 @@ export async function renderApp({ api = createApi(), isSignedIn = true, services
     shareText: async () => undefined,
     files: createFakeFiles(),
     VideoPlayer: () => null,
+    notifications: new FakeNotifications(),
     DateTimePicker: () => null,
     ...services,
   }

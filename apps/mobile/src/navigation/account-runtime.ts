@@ -44,7 +44,7 @@ export function startAccountRuntime(
       watchConnectivity(services.network),
       persistQueries(accountKey),
       subscribeToApiErrors((error) => error.code === 'invalid_token' && handleRevocation()),
-      ...ACCOUNT_PROCESSES.map((start) => start({ session, services })),
+      ...ACCOUNT_PROCESSES.map((start) => start({ session, services, outbox })),
       startRealtime(session, services.createSocket, handleRevocation),
     )
     await outbox.start()

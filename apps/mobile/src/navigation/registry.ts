@@ -1,12 +1,19 @@
 // What each feature contributes to the app.
 
 import { authScreens } from '../features/auth/routes'
+import { eventOperations } from '../features/calendar/operations'
+import { calendarScreens } from '../features/calendar/routes'
 import { chatOperations } from '../features/chat/operations'
 import { startChat } from '../features/chat/process'
 import { chatScreens } from '../features/chat/routes'
 import { startFileTransfers } from '../features/files/process'
 import { fileScreens } from '../features/files/routes'
 import { inviteLinkScreens, inviteScreens } from '../features/invites/routes'
+import { startNoteCompaction } from '../features/notes/compaction'
+import { noteOperations } from '../features/notes/operations'
+import { noteScreens } from '../features/notes/routes'
+import { startNotifications } from '../features/notifications/process'
+import { notificationScreens } from '../features/notifications/routes'
 import { offlineScreens } from '../features/offline/routes'
 import { partnerScreens } from '../features/partners/routes'
 import { profileScreens } from '../features/profile/routes'
@@ -17,7 +24,7 @@ import { taskScreens } from '../features/tasks/routes'
 import { startLiveUpdates } from '../features/workspaces/live-updates'
 import { workspacePickerScreens } from '../features/workspaces/routes'
 import type { Screens } from '../lib/navigation'
-import type { OutboxOperation } from '../lib/outbox'
+import type { Outbox, OutboxOperation } from '../lib/outbox'
 import type { Services } from '../services/types'
 import type { Session } from '../stores/session'
 import { TabNavigator } from './tab-navigator'
@@ -31,6 +38,7 @@ export const ACCOUNT_SCREENS: Screens = {
   ...offlineScreens,
   ...inviteLinkScreens,
   ...profileScreens,
+  ...notificationScreens,
 }
 
 export const WORKSPACE_SCREENS: Screens = {
@@ -43,11 +51,28 @@ export const WORKSPACE_SCREENS: Screens = {
   ...taskScreens,
   ...chatScreens,
   ...fileScreens,
+  ...calendarScreens,
+  ...noteScreens,
 }
 
-export const OUTBOX_OPERATIONS: OutboxOperation[] = [...taskOperations, ...chatOperations]
+export const OUTBOX_OPERATIONS: OutboxOperation[] = [
+  ...taskOperations,
+  ...chatOperations,
+  ...eventOperations,
+  ...noteOperations,
+]
 
 /** Starts after the account's cache is restored, and returns the function that stops it. */
-type AccountProcess = (account: { session: Session; services: Services }) => () => void
+type AccountProcess = (account: {
+  session: Session
+  services: Services
+  outbox: Outbox
+}) => () => void
 
-export const ACCOUNT_PROCESSES: AccountProcess[] = [startLiveUpdates, startChat, startFileTransfers]
+export const ACCOUNT_PROCESSES: AccountProcess[] = [
+  startLiveUpdates,
+  startChat,
+  startFileTransfers,
+  startNotifications,
+  startNoteCompaction,
+]

@@ -1,4 +1,6 @@
 import { useEffect, useState } from 'react'
+import { NotificationOpener } from '../features/notifications/notification-opener'
+import { WorkspacePrefetcher } from '../features/offline/workspace-prefetcher'
 import { useSelectedWorkspace } from '../features/workspaces/queries'
 import { SessionContext } from '../hooks/use-session'
 import { WorkspaceContext } from '../hooks/use-workspace'
@@ -16,7 +18,10 @@ function WorkspaceNavigator() {
   const key = `${workspace.id}/${workspace.role === 'guest'}`
   return (
     <WorkspaceContext value={workspace}>
-      <StackNavigator key={key} screens={WORKSPACE_SCREENS} />
+      <StackNavigator key={key} screens={WORKSPACE_SCREENS}>
+        <NotificationOpener />
+        <WorkspacePrefetcher />
+      </StackNavigator>
     </WorkspaceContext>
   )
 }

@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round'
 import FolderKanban from 'lucide-react-native/icons/folder-kanban'
 import House from 'lucide-react-native/icons/house'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
+import { CalendarScreen } from '../features/calendar/calendar-screen'
 import { useUnreadCount } from '../features/chat/channel-queries'
 import { ChatScreen } from '../features/chat/chat-screen'
 import { HomeScreen } from '../features/home/home-screen'
@@ -16,6 +18,7 @@ const TABS = [
   { name: 'Home', icon: House, component: HomeScreen },
   { name: 'Projects', icon: FolderKanban, component: ProjectsTabScreen },
   { name: 'Chat', icon: MessageCircle, component: ChatScreen },
+  { name: 'Calendar', icon: CalendarDays, component: CalendarScreen },
   { name: 'Profile', icon: CircleUserRound, component: ProfileScreen },
 ] as const
 

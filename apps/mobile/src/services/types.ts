@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios'
 import type { ComponentType } from 'react'
 import type { FileService, VideoPlayerProps } from './files'
 import type { IncomingLinks, ShareText } from './links'
+import type { NotificationService } from './notifications'
 
 export type SecretStorage = {
   getItem(key: string): Promise<string | null>
@@ -39,5 +40,6 @@ export type Services = {
   shareText: ShareText
   files: FileService
   VideoPlayer: ComponentType<VideoPlayerProps>
+  notifications: NotificationService
   DateTimePicker: ComponentType<DateTimePickerProps>
 }

@@ -1,4 +1,5 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import ListTodo from 'lucide-react-native/icons/list-todo'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -14,6 +15,8 @@ import {
 import type { Schemas } from '../../lib/api'
 import { useAppNavigation } from '../../lib/navigation'
 import { spacing } from '../../theme'
+import { UpNextSection } from '../calendar/event-sections'
+import { ActivityButton } from '../notifications/activity-button'
 import { NewTaskButton } from '../tasks/new-task-button'
 import { CompletedCard } from './completed-card'
 import { MyTasksSection } from './my-tasks-section'
@@ -40,7 +43,19 @@ export function HomeScreen() {
     navigation.navigate('TaskList', { filter: { filter } })
 
   return (
-    <Screen header={<TabHeader title={<WorkspaceSwitch />} actions={<NewTaskButton />} />}>
+    <Screen
+      header={
+        <TabHeader
+          title={<WorkspaceSwitch />}
+          actions={
+            <>
+              <ActivityButton />
+              <NewTaskButton />
+            </>
+          }
+        />
+      }
+    >
       <ScrollContent>
         <QueryContent query={usePersonalDashboard()} skeleton={<HomeSkeleton />}>
           {(dashboard) => (
@@ -60,11 +75,19 @@ export function HomeScreen() {
                   tone="danger"
                   onPress={() => openTasks('overdue')}
                 />
+                <StatCard
+                  label={t('home.cards.events')}
+                  value={dashboard.upcomingEventCount}
+                  icon={CalendarDays}
+                  tone="info"
+                  onPress={() => navigation.navigate('UpcomingEvents')}
+                />
               </View>
               <CompletedCard
                 weeks={dashboard.completedByWeek}
                 onPress={() => openTasks('completed_this_week')}
               />
+              <UpNextSection />
               <MyTasksSection hasAnyTask={dashboard.assignedTaskCount > 0} />
             </>
           )}

@@ -1,14 +1,15 @@
 // What notifications need from chat.
 import type { useAppNavigation } from '../../lib/navigation'
+import { useVisibleChannelStore } from '../chat/visible-channel'
 
 export function openChannel(
   navigation: ReturnType<typeof useAppNavigation>,
-  _channelId: string,
+  channelId: string,
 ): void {
-  navigation.navigate('Activity')
+  navigation.navigate('Channel', { channelId })
 }
 
 /** The channel that the user is looking at raises no alert. */
-export function isChannelOnScreen(_channelId: string): boolean {
-  return false
+export function isChannelOnScreen(channelId: string): boolean {
+  return useVisibleChannelStore.getState().channelId === channelId
 }

@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../lib/navigation'
 import { type ThemePreference, usePreferencesStore } from '../../stores/preferences'
 import { ConfirmEmailRow } from '../auth/confirm-email-row'
 import { useAccount, useNeedsEmailConfirmation, useSignOut } from '../auth/queries'
+import { NotificationSettingsRow } from '../notifications/notification-settings-row'
 
 const THEMES: ThemePreference[] = ['dark', 'light', 'system']
 
@@ -41,6 +42,7 @@ export function AccountSection() {
           icon={Smartphone}
           onPress={() => navigation.navigate('Devices')}
         />
+        <NotificationSettingsRow />
       </RowGroup>
     </Section>
   )

@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next'
 import { Banner, FallbackScreen, Header, Screen, SubTabs } from '../../components'
 import { useIsStaff } from '../../hooks/use-workspace'
 import type { ScreenProps } from '../../lib/navigation'
+import { ProjectEvents } from '../calendar/event-lists'
+import { NewEventButton } from '../calendar/new-event-button'
 import { ProjectChannel } from '../chat/project-channel'
 import { AddFilesButton, ProjectFiles } from '../files/project-files'
+import { NewNoteButton, NoteList } from '../notes/note-lists'
 import { NewTaskButton } from '../tasks/new-task-button'
 import { ProjectTasks } from '../tasks/project-tasks'
 import { formatProjectType } from './format'
@@ -23,6 +26,8 @@ const TABS: Record<ProjectTabName, ProjectTab> = {
   overview: { Content: ProjectOverview, Action: ProjectMenuButton },
   tasks: { Content: ProjectTasks, Action: NewTaskButton },
   files: { Content: ProjectFiles, Action: AddFilesButton },
+  notes: { Content: NoteList, Action: NewNoteButton },
+  events: { Content: ProjectEvents, Action: NewEventButton },
   channel: { Content: ProjectChannel, Action: ProjectMenuButton },
 }
 

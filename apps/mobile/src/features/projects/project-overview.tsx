@@ -15,6 +15,7 @@ import {
 import type { en } from '../../i18n/en'
 import { useAppNavigation } from '../../lib/navigation'
 import { spacing } from '../../theme'
+import { UpcomingEventsSection } from '../calendar/event-sections'
 import { CompletionCard } from './completion-card'
 import { ProjectMembersSection } from './project-members-section'
 import { type Project, useProjectDashboard } from './queries'
@@ -61,6 +62,10 @@ export function ProjectOverview({ project, onOpenTab }: Props) {
                 isWide
               />
             </View>
+            <UpcomingEventsSection
+              events={dashboard.upcomingEvents}
+              onSeeAll={() => onOpenTab('events')}
+            />
           </>
         )}
       </QueryContent>

@@ -15,7 +15,7 @@ type Props = {
 }
 
 /** Offers the project's members, then, to staff, the other staff, who join when assigned. */
-function useCandidates(projectId: string, isShared: boolean, search: string) {
+export function useCandidates(projectId: string, isShared: boolean, search: string) {
   const isStaff = useIsStaff()
   const roster = useProjectMembers(projectId, search)
   const workspace = useMembers(search)

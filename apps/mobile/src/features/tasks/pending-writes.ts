@@ -14,7 +14,8 @@ export function isTaskWrite(item: OutboxItem): boolean {
 /** Returns the task after `item`, or undefined if it no longer exists. */
 function applyWrite(stored: Task | undefined, item: OutboxItem): Task | undefined {
   const syncState = stored?.syncState === 'failed' ? 'failed' : getSyncState(item)
-  if (isItemOf(createTaskOperation, item)) return { ...item.payload.task, syncState }
+  if (isItemOf(createTaskOperation, item))
+    return { ...item.payload.task, ...item.payload.source, syncState }
   // A refused change is marked, but not shown as if it had been applied.
   if (item.failure) return stored && { ...stored, syncState }
   if (isItemOf(deleteTaskOperation, item)) return undefined

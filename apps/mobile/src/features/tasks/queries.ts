@@ -17,16 +17,18 @@ export function createTasksQuery(workspaceId: string, list: TaskFilter) {
       const query = { ...page, overdue: list.overdue }
       return api.get('/projects/{id}/tasks', { path: { id: list.projectId }, query, signal })
     }
+    if ('noteId' in list)
+      return api.get('/notes/{id}/tasks', { path: { id: list.noteId }, query: { cursor }, signal })
     const query = { ...page, ...list }
     return api.get('/workspaces/{id}/assigned-tasks', { path: { id: workspaceId }, query, signal })
   })
 }
 
 /** A list of tasks, including the writes that wait in the outbox. */
-export function useTasks(list: TaskFilter) {
+export function useTasks(list: TaskFilter, { enabled = true } = {}) {
   const workspaceId = useWorkspace().id
   const { userId } = useSession()
-  const query = useInfiniteQuery(createTasksQuery(workspaceId, list))
+  const query = useInfiniteQuery({ ...createTasksQuery(workspaceId, list), enabled })
   const writes = useOutboxItems((item) => item.workspaceId === workspaceId && isTaskWrite(item))
   const tasks = applyPendingWrites(query.data ?? [], writes)
     .filter((task) => !task.syncState || isTaskInList(task, list, userId))

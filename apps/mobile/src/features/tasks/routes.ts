@@ -9,7 +9,7 @@ declare module '../../lib/navigation' {
   interface RouteParams {
     TaskDetail: { taskId: string }
     TaskForm: TaskFormParams
-    TaskList: { filter: TaskFilter }
+    TaskList: { filter: Exclude<TaskFilter, { noteId: string }> }
   }
 }
 

@@ -7,9 +7,10 @@ import type { SyncState } from '../../lib/outbox'
 export type Task = Schemas['TaskResponse'] & { syncState?: SyncState }
 export type TaskStatus = Schemas['TaskStatus']
 
-/** Which tasks a list holds: a project's, or those assigned to the user. */
+/** Which tasks a list holds: a project's, a note's, or those assigned to the user. */
 export type TaskFilter =
   | { projectId: string; overdue?: boolean }
+  | { noteId: string }
   | { filter: Schemas['AssignedTaskFilter']; dueFrom?: string; dueTo?: string }
 
 export const TASK_STATUSES: TaskStatus[] = ['todo', 'in_progress', 'done']
@@ -24,6 +25,7 @@ export function isOverdue({ dueDate, status }: Task): boolean {
 export function isTaskInList(task: Task, list: TaskFilter, userId: string): boolean {
   if ('projectId' in list)
     return task.projectId === list.projectId && (!list.overdue || isOverdue(task))
+  if ('noteId' in list) return task.sourceNoteId === list.noteId
   if (task.assigneeId !== userId) return false
   if (list.dueFrom && (task.dueDate ?? '') < list.dueFrom) return false
   if (list.dueTo && (task.dueDate ?? LAST_DATE) > list.dueTo) return false

@@ -6,6 +6,7 @@ import { DateTimePicker } from './date-time-picker'
 import { files } from './files'
 import { incomingLinks, shareText } from './links'
 import { network } from './network'
+import { notifications } from './notifications'
 import { secretStorage } from './secret-storage'
 import { VideoPlayer } from './video-player'
 
@@ -20,5 +21,6 @@ export const deviceServices: Services = {
   shareText,
   files,
   VideoPlayer,
+  notifications,
   DateTimePicker,
 }
