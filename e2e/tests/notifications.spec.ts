@@ -1,6 +1,6 @@
 import { expect, test } from '../support/app'
 import { getNotifications } from '../support/calendar'
-import { createGroup, openChannel } from '../support/chat'
+import { createGroup, openChannel, sendMessage } from '../support/chat'
 
 test('a message notification in Activity opens its channel', async ({ openApp }) => {
   const { owner, member, postMessage } = await createGroup()
@@ -20,6 +20,8 @@ test('the open channel raises no alert, and another one does', async ({ openApp 
   })
   const app = await openApp({ actor: owner })
   await openChannel(app)
+  // The first sent message asks for the permission.
+  await sendMessage(app, 'Hello')
   await postMessage(member, 'In the open channel')
   await expect(app.findText('In the open channel').last()).toBeVisible()
   await member.send('POST', `/channels/${other.id}/messages`, { body: 'Elsewhere' })

@@ -16,17 +16,16 @@ export function createPermissionQuery(service: NotificationService) {
   })
 }
 
-/** Returns the function that shows the system's prompt, unless the user has already decided. */
+/** Shows the system's prompt, unless the user has already decided. */
+export async function requestPermission(service: NotificationService): Promise<void> {
+  const query = createPermissionQuery(service)
+  if ((await queryClient.ensureQueryData(query)) !== 'undetermined') return
+  queryClient.setQueryData(query.queryKey, await service.requestPermission())
+}
+
 export function useRequestPermission(): () => void {
   const service = useServices().notifications
-  const query = createPermissionQuery(service)
-  const permission = useQuery(query).data
-  return () => {
-    if (permission !== 'undetermined') return
-    service
-      .requestPermission()
-      .then((result) => queryClient.setQueryData(query.queryKey, result), showErrorToast)
-  }
+  return () => void requestPermission(service).catch(showErrorToast)
 }
 
 /** The way to turn notifications on, or null if they are on. */
@@ -34,9 +33,9 @@ export function usePermissionAction(): { label: string; onPress(): void } | null
   const { t } = useTranslation()
   const service = useServices().notifications
   const permission = useQuery(createPermissionQuery(service)).data
-  const requestPermission = useRequestPermission()
+  const showPrompt = useRequestPermission()
   if (permission === 'undetermined')
-    return { label: t('notifications.turnOn'), onPress: requestPermission }
+    return { label: t('notifications.turnOn'), onPress: showPrompt }
   if (permission !== 'denied') return null
   return {
     label: t('notifications.openSettings'),

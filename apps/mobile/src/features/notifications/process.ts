@@ -9,7 +9,7 @@ import type { Session } from '../../stores/session'
 import { collectUnseenNotifications, omitDeclinedReminders, selectAlerts } from './collection'
 import { openNotification, usePendingLinkStore } from './notification-opener'
 import { Notifier } from './notifier'
-import { createPermissionQuery } from './permission'
+import { createPermissionQuery, requestPermission } from './permission'
 import { refreshActivity, refreshReminders, remindersQuery } from './queries'
 
 type Account = { session: Session; services: Services; outbox: Outbox }
@@ -69,6 +69,10 @@ export function startNotifications(account: Account): () => void {
     if (frame.type === 'ready') {
       registerDevice().catch(ignoreFailure)
       collectUnseenNotifications(notifier).catch(ignoreFailure)
+    }
+    // Someone who writes a message expects to hear of the answer.
+    if (frame.type === 'message.new' && frame.data.authorId === session.userId) {
+      requestPermission(service).catch(ignoreFailure)
     }
     if (frame.type === 'notification.new') {
       notifier.showAlerts([frame.data], selectAlerts).catch(ignoreFailure)
