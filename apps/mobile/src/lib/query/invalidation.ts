@@ -21,23 +21,26 @@ const AFFECTED_SCOPES = {
 
 export type EntityName = keyof typeof AFFECTED_SCOPES
 
-const COALESCING_INTERVAL_MS = 250
+const MIN_INTERVAL_MS = 250
+const MAX_INTERVAL_MS = 2000
 
-/** Keys that were invalidated within the interval, and whether each was requested again since. */
+/** Keys that were invalidated within their interval, and whether each was requested again since. */
 const repeatByHash = new Map<string, boolean>()
 
-/** Invalidates at once, then at most once an interval, so a burst of changes is not a burst of fetches. */
-export function invalidateKey(queryKey: readonly string[]): void {
+function startInterval(queryKey: readonly string[], intervalMs: number): void {
   const hash = queryKey.join()
-  const isRepeat = repeatByHash.has(hash)
-  repeatByHash.set(hash, isRepeat)
-  if (isRepeat) return
+  repeatByHash.set(hash, false)
   void queryClient.invalidateQueries({ queryKey })
   setTimeout(() => {
-    const wasRepeated = repeatByHash.get(hash)
-    repeatByHash.delete(hash)
-    if (wasRepeated) invalidateKey(queryKey)
-  }, COALESCING_INTERVAL_MS)
+    if (repeatByHash.get(hash)) startInterval(queryKey, Math.min(2 * intervalMs, MAX_INTERVAL_MS))
+    else repeatByHash.delete(hash)
+  }, intervalMs)
+}
+
+/** Invalidates at once. During a burst of changes it repeats at growing intervals instead. */
+export function invalidateKey(queryKey: readonly string[]): void {
+  if (repeatByHash.has(queryKey.join())) repeatByHash.set(queryKey.join(), true)
+  else startInterval(queryKey, MIN_INTERVAL_MS)
 }
 
 /** Refetches what is on screen, and marks the rest stale, after a change to an entity. */
