@@ -6,6 +6,8 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useContentId } from '../hooks/use-content-id'
 import { useDebouncedValue } from '../hooks/use-debounced-value'
 import { getErrorMessage } from '../lib/api'
 import { spacing } from '../theme'
@@ -41,7 +43,12 @@ type Props<Item> = {
   onSelect(item: Item): void
   isMultiple?: boolean
   /** Offers to create an item from the search text, and selects it. */
-  creation?: { getLabel(name: string): string; create(name: string): Promise<Item> } | false
+  creation?:
+    | {
+        getLabel(name: string): string
+        create(fields: { id: string; name: string }): Promise<Item>
+      }
+    | false
   searchLabel?: string
   emptyMessage?: string
   /** Rendered above the options. */
@@ -75,7 +82,12 @@ function PickerContent<Item>(props: Props<Item>) {
   const [search, setSearch] = useState('')
   const name = search.trim()
   const query = useItems(useDebouncedValue(name))
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height)
+  const getContentId = useContentId()
+  // The sheet already ends with the bottom inset, which the keyboard covers.
+  const keyboardOverlap = Math.max(
+    useKeyboardState(({ height }) => height) - useSafeAreaInsets().bottom,
+    0,
+  )
   const hasExactMatch = query.data?.some(
     (item) => describeItem(item).title.toLowerCase() === name.toLowerCase(),
   )
@@ -116,7 +128,7 @@ function PickerContent<Item>(props: Props<Item>) {
   }
 
   return (
-    <>
+    <View style={[styles.content, { paddingBottom: keyboardOverlap }]}>
       <SearchInput
         label={props.searchLabel ?? t('common.search')}
         value={search}
@@ -128,7 +140,6 @@ function PickerContent<Item>(props: Props<Item>) {
         renderItem={renderOption}
         onEndReached={() => loadNextPage(query)}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: keyboardHeight }}
         ListEmptyComponent={renderEmpty()}
         ListHeaderComponent={
           <View>
@@ -137,7 +148,7 @@ function PickerContent<Item>(props: Props<Item>) {
               <CreateRow
                 label={creation.getLabel(name)}
                 onCreate={async () => {
-                  selectItem(await creation.create(name))
+                  selectItem(await creation.create({ id: getContentId(name), name }))
                   setSearch('')
                 }}
               />
@@ -146,7 +157,7 @@ function PickerContent<Item>(props: Props<Item>) {
         }
       />
       {isMultiple && <Button label={t('common.done')} onPress={props.onClose} />}
-    </>
+    </View>
   )
 }
 
@@ -160,6 +171,7 @@ export function PickerSheet<Item>(props: Props<Item>) {
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1, gap: spacing.md },
   row: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   empty: { padding: spacing.xxl, textAlign: 'center' },
 })

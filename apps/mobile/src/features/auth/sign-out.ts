@@ -4,12 +4,12 @@ import type { Outbox } from '../../lib/outbox'
 import type { Services } from '../../services/types'
 import { requestConfirmation } from '../../stores/overlays'
 import { useSessionStore } from '../../stores/session'
-import { eraseDrafts } from '../chat/drafts'
+import { countUnsentDrafts, eraseDrafts } from '../chat/drafts'
 import { endSession } from './session'
 
 /** Warns if there is unsent work. Resolves to false if the user chooses to keep it. */
 export async function confirmSignOut(outbox: Outbox): Promise<boolean> {
-  const count = outbox.items.length
+  const count = outbox.items.length + countUnsentDrafts()
   if (count === 0) return true
   return requestConfirmation({
     title: t('profile.unsentWarning.title', { count }),

@@ -1,4 +1,5 @@
 import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { useRowQuery } from '../../hooks/use-row-query'
 import { useWorkspace } from '../../hooks/use-workspace'
 import { api, type Schemas } from '../../lib/api'
 import {
@@ -56,11 +57,7 @@ export function createChannelQuery(workspaceId: string, id: string) {
 
 export function useChannel(id: string) {
   const workspaceId = useWorkspace().id
-  return useQuery({
-    ...createChannelQuery(workspaceId, id),
-    initialData: () => findListedChannel(workspaceId, id),
-    initialDataUpdatedAt: 0,
-  })
+  return useRowQuery(createChannelQuery(workspaceId, id), () => findListedChannel(workspaceId, id))
 }
 
 export function useChannelMembers(id: string, search = '') {

@@ -86,6 +86,50 @@ it('keeps the text of a refused edit until it is discarded', async () => {
   expect(await screen.findByText('Hello')).toBeVisible()
 })
 
+it.each(['Edit message', 'Reply'])(
+  'asks before %s replaces an edit with changed text',
+  async (action) => {
+    const messages = ['Second', 'First'].map((body, index) =>
+      buildMessage({ ...OWN_FIELDS, id: body, body, sequence: 2 - index, revision: 2 - index }),
+    )
+    await openChannel({ messages })
+    await chooseAction('First', 'Edit message')
+    await fill('Message', 'First, corrected')
+    await chooseAction('Second', action)
+    await press('Keep editing')
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('First, corrected')
+  },
+)
+
+it('warns before signing out erases a draft', async () => {
+  await openChannel()
+  await fill('Message', 'Half a thought')
+  await press('Back')
+  await press('Profile', 'tab')
+  await press('Sign out')
+  expect(await screen.findByText('1 change hasn’t been sent')).toBeVisible()
+})
+
+it('creates a group under a new id if it was edited after a failed attempt', async () => {
+  const { api } = await renderApp()
+  api.setResponse('post', '/workspaces/{id}/channels', () => {
+    throw new Refusal(500, 'internal_error')
+  })
+  await press(/Chat/, 'tab')
+  await press('New channel')
+  await press(/^New group/)
+  await fill('Group name', 'Launch')
+  await press('Create group')
+  await press('Retry')
+  await fill('Group name', 'Launch crew')
+  await press('Retry')
+  const [first, retried, edited] = api
+    .listRequests('post', '/workspaces/{id}/channels')
+    .map(({ body }) => body.id)
+  expect(retried).toBe(first)
+  expect(edited).toEqual(expect.not.stringMatching(first))
+})
+
 it('counts the limit of 4,000 in code points', async () => {
   await openChannel()
   await fill('Message', '😀'.repeat(4000))

@@ -4,11 +4,11 @@ import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon, IconButton, Text } from '../../components'
-import { requestConfirmation } from '../../stores/overlays'
 import { getPersonName } from '../people/person-name'
 import { useComposerStyles } from './composer-styles'
 import { type Draft, updateDraft } from './drafts'
 import { summarizeContent } from './message'
+import { stopEditing } from './stop-editing'
 
 /** The message that the composer is editing or replying to. */
 export function ComposerTarget({ channelId, draft }: { channelId: string; draft: Draft }) {
@@ -16,19 +16,6 @@ export function ComposerTarget({ channelId, draft }: { channelId: string; draft:
   const styles = useComposerStyles()
   const { edit, quote } = draft
   if (!edit && !quote) return null
-
-  async function cancelEditing() {
-    const isConfirmed =
-      edit?.body === edit?.originalBody ||
-      (await requestConfirmation({
-        title: t('common.discardChanges.title'),
-        message: t('common.discardChanges.message'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.discardChanges.keep'),
-        isDestructive: true,
-      }))
-    if (isConfirmed) updateDraft(channelId, { edit: null })
-  }
 
   const reply = edit ? null : quote
   return (
@@ -50,7 +37,7 @@ export function ComposerTarget({ channelId, draft }: { channelId: string; draft:
         icon={X}
         variant="plain"
         label={t(reply ? 'chat.composer.cancelReply' : 'chat.composer.cancelEdit')}
-        onPress={reply ? () => updateDraft(channelId, { quote: null }) : cancelEditing}
+        onPress={() => (reply ? updateDraft(channelId, { quote: null }) : stopEditing(channelId))}
       />
     </View>
   )

@@ -29,6 +29,13 @@ export function useDraft(channelId: string): Draft {
   return useDraftStore((drafts) => drafts[channelId] ?? EMPTY_DRAFT)
 }
 
+/** The number of channels whose composer holds text that has not been sent. */
+export function countUnsentDrafts(): number {
+  return Object.values(useDraftStore.getState()).filter(
+    ({ body, edit }) => body.trim() !== '' || edit?.body !== edit?.originalBody,
+  ).length
+}
+
 export function updateDraft(channelId: string, changes: Partial<Draft>): void {
   useDraftStore.setState({ [channelId]: { ...getDraft(channelId), ...changes } })
 }

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto'
 import Users from 'lucide-react-native/icons/users'
 import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
@@ -7,12 +6,14 @@ import { useTranslation } from 'react-i18next'
 import {
   FormScreen,
   IconButton,
+  NameFormScreen,
   Notice,
   PickerField,
   PickerSheet,
   RowGroup,
   TextField,
 } from '../../components'
+import { useContentId } from '../../hooks/use-content-id'
 import { useWorkspace } from '../../hooks/use-workspace'
 import { fieldConstraints } from '../../lib/api'
 import type { ScreenProps } from '../../lib/navigation'
@@ -27,7 +28,7 @@ type GroupValues = { name: string; members: Member[] }
 export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
   const { t } = useTranslation()
   const workspaceId = useWorkspace().id
-  const [id] = useState(() => randomUUID())
+  const getContentId = useContentId()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const form = useForm<GroupValues>({ defaultValues: { name: '', members: [] } })
   const { value: members, onChange } = useController({
@@ -37,6 +38,11 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
   const memberIds = getUserIds(members)
   const guests = members.filter(({ role }) => role === 'guest')
   const partners = [...new Set(guests.flatMap(({ partnerNames }) => partnerNames))].join(', ')
+
+  function createGroup({ name }: GroupValues) {
+    const fields = { name: name.trim(), memberIds }
+    return createChannel(workspaceId, { ...fields, id: getContentId(fields), kind: 'group' })
+  }
 
   function toggleMember(member: Member) {
     const others = members.filter(({ userId }) => userId !== member.userId)
@@ -48,9 +54,7 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
       title={t('chat.create.group')}
       form={form}
       submitLabel={t('chat.create.submit')}
-      onSubmit={({ name }) =>
-        createChannel(workspaceId, { id, kind: 'group', name: name.trim(), memberIds })
-      }
+      onSubmit={createGroup}
       onSaved={(channel) => navigation.replace('Channel', { channelId: channel.id })}
     >
       <TextField
@@ -109,23 +113,13 @@ export function NewGroupScreen({ navigation }: ScreenProps<'NewGroup'>) {
 export function GroupRenameScreen({ route }: ScreenProps<'GroupRename'>) {
   const { channel } = route.params
   const { t } = useTranslation()
-  const form = useForm({ defaultValues: { name: channel.displayName } })
   return (
-    <FormScreen
+    <NameFormScreen
       title={t('chat.details.rename')}
-      form={form}
+      label={t('chat.create.name')}
+      initialName={channel.displayName}
+      constraints={fieldConstraints.ChannelUpdate.name}
       onSubmit={({ name }) => updateChannel(channel.id, { name: name.trim() })}
-    >
-      {(submit) => (
-        <TextField
-          control={form.control}
-          name="name"
-          label={t('chat.create.name')}
-          constraints={fieldConstraints.ChannelUpdate.name}
-          onSubmitEditing={submit}
-          autoFocus
-        />
-      )}
-    </FormScreen>
+    />
   )
 }

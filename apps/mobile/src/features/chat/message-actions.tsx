@@ -19,6 +19,7 @@ import { updateDraft } from './drafts'
 import { createQuote, type Message, truncateText } from './message'
 import { createMessageWriter, type MessageWriter } from './message-writer'
 import { ReactionPicker } from './reaction-picker'
+import { stopEditing } from './stop-editing'
 
 type Context = {
   writer: MessageWriter
@@ -44,7 +45,19 @@ function getTaskParams({ id, body }: Message, project: Project | undefined): Tas
   }
 }
 
-function startEditing({ id, channelId, body, mentions, attachments }: Message): void {
+async function startReplying(message: Message): Promise<void> {
+  if (await stopEditing(message.channelId))
+    updateDraft(message.channelId, { quote: createQuote(message) })
+}
+
+async function startEditing({
+  id,
+  channelId,
+  body,
+  mentions,
+  attachments,
+}: Message): Promise<void> {
+  if (!(await stopEditing(channelId))) return
   const hasAttachments = attachments.length > 0
   updateDraft(channelId, {
     edit: { messageId: id, body, mentions, originalBody: body, hasAttachments },
@@ -99,7 +112,7 @@ function createMessageActions({ writer, userId, canSend, project, openTaskForm }
         canRespond && {
           label: t('chat.message.reply'),
           icon: Reply,
-          onPress: () => updateDraft(message.channelId, { quote: createQuote(message) }),
+          onPress: () => startReplying(message),
         },
         hasText && {
           label: t('chat.message.copy'),

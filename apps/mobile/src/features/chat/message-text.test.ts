@@ -9,6 +9,7 @@ it.each([
   ['See https://example.com/a?b=1.', ['https://example.com/a?b=1']],
   ['(at http://example.com/a)', ['http://example.com/a']],
   ['https://example.com/Go_(game), yes', ['https://example.com/Go_(game)']],
+  ['(see (https://example.com/a_(b)).)!', ['https://example.com/a_(b)']],
   ['javascript:alert(1) and file:///notes', []],
 ])('finds the links of %s', (body, expected) => {
   expect(listTexts('link', body)).toEqual(expected)

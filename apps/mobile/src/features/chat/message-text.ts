@@ -4,6 +4,7 @@ import type { Person } from '../people/queries'
 export type Segment = { kind: 'text' | 'link' | 'mention'; text: string; start: number }
 
 const LINK_PATTERN = '[hH][tT][tT][pP][sS]?://[^\\s<>"“”、。，\\u202A-\\u202E\\u2066-\\u2069]+'
+const TRAILING_PUNCTUATION = new Set(".,;:!?'’]")
 const MENTION_QUERY_PATTERN = /(?:^|\s)@((?:[^\s@]{1,30}(?: [^\s@]{0,30})?)?)$/
 
 const escapePattern = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
@@ -11,9 +12,12 @@ const countCharacter = (text: string, character: string) => text.split(character
 
 /** Drops the sentence's punctuation after a link, and a parenthesis that the link did not open. */
 function trimLink(link: string): string {
-  const hasExtraParenthesis =
-    link.endsWith(')') && countCharacter(link, ')') > countCharacter(link, '(')
-  return hasExtraParenthesis || /[.,;:!?'’\]]$/.test(link) ? trimLink(link.slice(0, -1)) : link
+  let extraParenthesisCount = countCharacter(link, ')') - countCharacter(link, '(')
+  for (let end = link.length; ; end -= 1) {
+    const character = link.charAt(end - 1)
+    if (character === ')' && extraParenthesisCount > 0) extraParenthesisCount -= 1
+    else if (!TRAILING_PUNCTUATION.has(character)) return link.slice(0, end)
+  }
 }
 
 /** Splits a body into plain text, http(s) links and mentions. */

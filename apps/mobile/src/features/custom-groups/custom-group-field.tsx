@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto'
 import Layers from 'lucide-react-native/icons/layers'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -48,7 +47,7 @@ export function CustomGroupField({ value, onChange, error }: Props) {
         creation={
           isOwner && {
             getLabel: (name) => t('projects.fields.addGroup', { name }),
-            create: (name) => writer.create({ id: randomUUID(), name }),
+            create: writer.create,
           }
         }
       />

@@ -1,4 +1,5 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { useInfiniteQuery } from '@tanstack/react-query'
+import { useRowQuery } from '../../hooks/use-row-query'
 import { useWorkspace } from '../../hooks/use-workspace'
 import { api, type Schemas } from '../../lib/api'
 import {
@@ -28,13 +29,13 @@ export function useProjectFiles(projectId: string) {
 
 export function useFile(id: string) {
   const workspaceId = useWorkspace().id
-  return useQuery({
-    queryKey: fileKeys.detail(workspaceId, id),
-    queryFn: ({ signal }) => api.get('/files/{id}/metadata', { path: { id }, signal }),
-    initialData: () =>
-      listCachedItems<FileItem>(fileKeys.lists(workspaceId)).find((file) => file.id === id),
-    initialDataUpdatedAt: 0,
-  })
+  return useRowQuery(
+    {
+      queryKey: fileKeys.detail(workspaceId, id),
+      queryFn: ({ signal }) => api.get('/files/{id}/metadata', { path: { id }, signal }),
+    },
+    () => listCachedItems<FileItem>(fileKeys.lists(workspaceId)).find((file) => file.id === id),
+  )
 }
 
 export function createFile(body: Schemas['FileCreate']): Promise<FileItem> {

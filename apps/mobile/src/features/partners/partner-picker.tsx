@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto'
 import { useTranslation } from 'react-i18next'
 import { NameTile, PickerSheet } from '../../components'
 import type { Schemas } from '../../lib/api'
@@ -40,7 +39,7 @@ export function PartnerPicker({ value, onChange, ...sheet }: Props) {
       onSelect={togglePartner}
       creation={{
         getLabel: (name) => t('partners.picker.add', { name }),
-        create: (name) => writer.create({ id: randomUUID(), name }),
+        create: writer.create,
       }}
       isMultiple
     />

@@ -64,6 +64,22 @@ it('keeps one partner, with later edits, when the first response is lost', async
   expect(api.listRows('partners')).toMatchObject([{ name: 'Northwind Ltd' }])
 })
 
+it('repeats the id when adding a partner from the project form is retried', async () => {
+  const { api } = await renderApp()
+  api.setResponse('post', '/workspaces/{id}/partners', () => {
+    throw new Refusal(500, 'internal_error')
+  })
+  await press('Projects', 'tab')
+  await press('New project')
+  await press(/^Partners:/)
+  await fill('Search or add a partner', 'Northwind')
+  await press('Add partner “Northwind”')
+  await screen.findByText('Something went wrong. Please try again.')
+  await press('Add partner “Northwind”')
+  const [first, second] = api.listRequests('post', '/workspaces/{id}/partners')
+  expect(second.body).toEqual(first.body)
+})
+
 it('asks before an edited form is left', async () => {
   await openPartners()
   await press('Add partner')

@@ -1,4 +1,5 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { useInfiniteQuery } from '@tanstack/react-query'
+import { useRowQuery } from '../../hooks/use-row-query'
 import type { RowWriter } from '../../hooks/use-save-row'
 import { useWorkspace } from '../../hooks/use-workspace'
 import { api, type Schemas } from '../../lib/api'
@@ -39,14 +40,13 @@ export function usePartners(search: string, status?: PartnerStatus) {
 
 export function usePartner(id: string) {
   const workspaceId = useWorkspace().id
-  return useQuery({
-    queryKey: partnerKeys.detail(workspaceId, id),
-    queryFn: ({ signal }) => api.get('/partners/{id}', { path: { id }, signal }),
-    // The row of a cached list shows until the request answers.
-    initialData: () =>
-      listCachedItems<Partner>(partnerKeys.lists(workspaceId)).find((row) => row.id === id),
-    initialDataUpdatedAt: 0,
-  })
+  return useRowQuery(
+    {
+      queryKey: partnerKeys.detail(workspaceId, id),
+      queryFn: ({ signal }) => api.get('/partners/{id}', { path: { id }, signal }),
+    },
+    () => listCachedItems<Partner>(partnerKeys.lists(workspaceId)).find((row) => row.id === id),
+  )
 }
 
 function cachePartner(partner: Partner): Partner {

@@ -1,6 +1,5 @@
 import { queryOptions, useQuery } from '@tanstack/react-query'
-import { randomUUID } from 'expo-crypto'
-import { useState } from 'react'
+import { useContentId } from '../../hooks/use-content-id'
 import { api, type Schemas } from '../../lib/api'
 import { useOutbox } from '../../lib/outbox'
 import { ACCOUNT_KEY, fetchAllPages, invalidateEntity, queryClient } from '../../lib/query'
@@ -39,14 +38,10 @@ export function changePassword(body: Schemas['PasswordChange']): Promise<void> {
   return api.put('/account/password', { body })
 }
 
-/** Each distinct text keeps one id, so that a retry is stored once and an edit is not dropped. */
 export function useSendFeedback() {
-  const [idByBody] = useState(() => new Map<string, string>())
-  return ({ body }: { body: string }) => {
-    const id = idByBody.get(body) ?? randomUUID()
-    idByBody.set(body, id)
-    return api.post('/feedback', { body: { id, body } })
-  }
+  const getContentId = useContentId()
+  return ({ body }: { body: string }) =>
+    api.post('/feedback', { body: { id: getContentId(body), body } })
 }
 
 export function useDeleteAccount() {

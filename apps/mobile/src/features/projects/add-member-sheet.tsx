@@ -10,7 +10,7 @@ import { type Member, useMembers, useProjectMembers } from '../people/queries'
 import { addProjectMember, type Project } from './queries'
 
 function useCandidates(project: Project, search: string) {
-  const memberIds = new Set(useProjectMembers(project.id).data?.map(({ userId }) => userId))
+  const memberIds = new Set(useProjectMembers(project.id, search).data?.map(({ userId }) => userId))
   const query = useMembers(search)
   const canJoin = ({ userId, role }: Member) =>
     !memberIds.has(userId) && (role !== 'guest' || project.type === 'external')

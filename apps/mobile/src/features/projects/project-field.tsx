@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto'
 import FolderKanban from 'lucide-react-native/icons/folder-kanban'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -48,7 +47,7 @@ export function ProjectField({ value, onChange, ...field }: Props) {
         creation={
           isStaff && {
             getLabel: (name) => t('projects.picker.add', { name }),
-            create: (name) => writer.create({ id: randomUUID(), name, type: 'internal' }),
+            create: (fields) => writer.create({ ...fields, type: 'internal' }),
           }
         }
       />

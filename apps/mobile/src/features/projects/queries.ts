@@ -1,4 +1,5 @@
 import { queryOptions, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { useRowQuery } from '../../hooks/use-row-query'
 import type { RowWriter } from '../../hooks/use-save-row'
 import { useWorkspace } from '../../hooks/use-workspace'
 import { api, type Schemas } from '../../lib/api'
@@ -74,12 +75,13 @@ function findCachedProject(workspaceId: string, id: string | null): Project | un
 /** Fetches nothing while `id` is null. */
 export function useProject(id: string | null) {
   const workspaceId = useWorkspace().id
-  return useQuery({
-    queryKey: projectKeys.detail(workspaceId, id),
-    queryFn: id ? ({ signal }) => api.get('/projects/{id}', { path: { id }, signal }) : skipToken,
-    initialData: () => findCachedProject(workspaceId, id),
-    initialDataUpdatedAt: 0,
-  })
+  return useRowQuery(
+    {
+      queryKey: projectKeys.detail(workspaceId, id),
+      queryFn: id ? ({ signal }) => api.get('/projects/{id}', { path: { id }, signal }) : skipToken,
+    },
+    () => findCachedProject(workspaceId, id),
+  )
 }
 
 export function createProjectDashboardQuery(workspaceId: string, id: string) {

@@ -1,4 +1,5 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { useInfiniteQuery } from '@tanstack/react-query'
+import { useRowQuery } from '../../hooks/use-row-query'
 import { useSession } from '../../hooks/use-session'
 import { useWorkspace } from '../../hooks/use-workspace'
 import { api } from '../../lib/api'
@@ -39,13 +40,14 @@ export function useTasks(list: TaskFilter, { enabled = true } = {}) {
 export function useTask(id: string) {
   const workspaceId = useWorkspace().id
   const writes = useOutboxItems((item) => item.entityId === id && isTaskWrite(item))
-  const query = useQuery({
-    queryKey: taskKeys.detail(workspaceId, id),
-    queryFn: ({ signal }) => api.get('/tasks/{id}', { path: { id }, signal }),
-    enabled: !writes.some((item) => isItemOf(createTaskOperation, item)),
-    initialData: () => findCachedTask(workspaceId, id),
-    initialDataUpdatedAt: 0,
-  })
+  const query = useRowQuery(
+    {
+      queryKey: taskKeys.detail(workspaceId, id),
+      queryFn: ({ signal }) => api.get('/tasks/{id}', { path: { id }, signal }),
+      enabled: !writes.some((item) => isItemOf(createTaskOperation, item)),
+    },
+    () => findCachedTask(workspaceId, id),
+  )
   const [task] = applyPendingWrites(query.data ? [query.data] : [], writes)
   return { ...query, data: task }
 }

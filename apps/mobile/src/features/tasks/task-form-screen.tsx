@@ -37,6 +37,7 @@ export function TaskFormScreen({ route: { params } }: ScreenProps<'TaskForm'>) {
   const [project, assignee, visibility] = form.watch(['project', 'assignee', 'visibility'])
   const isInternal = useProject(project?.id ?? null).data?.type === 'internal'
   const [assigneeHint, setAssigneeHint] = useState<string>()
+  const [hasChosenStaffOnly, setHasChosenStaffOnly] = useState(false)
 
   function setAssignee(person: Person | null) {
     form.setValue('assignee', person, EDITED)
@@ -46,21 +47,26 @@ export function TaskFormScreen({ route: { params } }: ScreenProps<'TaskForm'>) {
 
   /** A guest cannot follow a task out of their project, or into team only. */
   function unassignGuest() {
-    if (!isStaff || assignee?.role !== 'guest') return
+    if (assignee?.role !== 'guest') return
     setAssignee(null)
     setAssigneeHint(t('tasks.fields.guestUnassigned', { name: assignee.displayName }))
   }
 
   function changeVisibility(value: Task['visibility']) {
     form.setValue('visibility', value, EDITED)
+    setHasChosenStaffOnly(value === 'staff_only')
     if (value === 'staff_only') unassignGuest()
   }
 
   function changeProject(selected: Project) {
     if (selected.id === project?.id) return
     form.setValue('project', { id: selected.id, name: selected.name }, EDITED)
-    form.setValue('visibility', getDefaultVisibility(selected, params, isStaff), EDITED)
-    unassignGuest()
+    // A project's default never widens the audience that the user chose.
+    if (!hasChosenStaffOnly)
+      form.setValue('visibility', getDefaultVisibility(selected, params, isStaff), EDITED)
+    if (isStaff) unassignGuest()
+    // A guest can assign only the project's members, and this person may not be one.
+    else if (assignee?.userId !== identity.creatorId) setAssignee(null)
   }
 
   function saveTask(values: TaskFormValues) {

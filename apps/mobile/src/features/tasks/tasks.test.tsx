@@ -1,8 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { createApi } from '../../../dev/testing/create-api'
 import { Refusal } from '../../../dev/testing/in-memory-api'
 import { fill, press, renderApp } from '../../../dev/testing/render-app'
 import { buildMember, buildProject, buildTask } from '../../../dev/testing/rows'
+import { queryClient } from '../../lib/query'
 
 async function openTasks(...tasks) {
   const api = createApi()
@@ -60,6 +61,59 @@ it('unassigns a guest when the task becomes team only', async () => {
   await waitFor(() =>
     expect(listPatches(api)).toEqual([{ visibility: 'staff_only', assigneeId: null }]),
   )
+})
+
+async function chooseProject(name) {
+  await press(/^Project:/)
+  await press(name, 'radio')
+}
+
+it('keeps a new task team only when its project is changed afterwards', async () => {
+  const { api } = await openTasks()
+  api.addRows('projects', buildProject({ id: 'other-project', name: 'Warehouse deal' }))
+  await press('New task')
+  await fill('Title', 'Agree margin floor')
+  await press('Team only', 'radio')
+  await act(() => queryClient.invalidateQueries())
+  await chooseProject(/Warehouse deal/)
+  await press('Create task')
+  await waitFor(() =>
+    expect(api.listRows('tasks')).toMatchObject([
+      { projectId: 'other-project', visibility: 'staff_only' },
+    ]),
+  )
+})
+
+it('clears the assignee when a guest changes the project of a new task', async () => {
+  const api = createApi('guest')
+  api.addRows(
+    'projects',
+    buildProject(),
+    buildProject({ id: 'other-project', name: 'Warehouse deal' }),
+  )
+  api.addRows('members', buildMember({ userId: 'other-user', displayName: 'Ada Lind' }))
+  await renderApp({ api })
+  await press('Projects', 'tab')
+  await press(/Spring launch/)
+  await press('Tasks', 'tab')
+  await press('New task')
+  await press(/^Assignee:/)
+  await press(/Ada Lind/, 'radio')
+  await chooseProject(/Warehouse deal/)
+  expect(screen.getByRole('button', { name: 'Assignee: Unassigned' })).toBeVisible()
+})
+
+it('shows a task as unavailable after a 404, although a cached list still holds it', async () => {
+  const { api } = await openTasks(buildTask())
+  api.setResponse('get', '/tasks/{id}', () => {
+    throw new Refusal(404, 'not_found')
+  })
+  await press(/Send price list/)
+  await screen.findByText('No longer available')
+  await act(() =>
+    queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes('list') }),
+  )
+  expect(screen.getByText('No longer available')).toBeVisible()
 })
 
 it('mounts a bounded number of rows of a long list', async () => {
