@@ -14,6 +14,7 @@ from liaise.core.models import Visibility
 from liaise.files.models import FileItem, FileStatus
 from liaise.files.schemas import FileCreate, FileUpdate
 from liaise.projects.locking import get_writable_project
+from liaise.projects.roster import publish_guest_access_loss
 from liaise.realtime.publisher import (
     Audience,
     EntityChange,
@@ -92,6 +93,8 @@ async def update_file(
         is_permitted = can_change_file_visibility(principal, file)
         require_permission(is_permitted, principal, "change the visibility of this file")
         file.visibility = body.visibility
+        if file.project_id is not None and file.visibility is Visibility.STAFF_ONLY:
+            await publish_guest_access_loss(session, principal, file.project_id)
         await publish_file_change(session, file)
     file.name = changes.get("name", file.name)
 

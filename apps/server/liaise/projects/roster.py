@@ -75,6 +75,23 @@ async def delete_project_member(session: AsyncSession, project: Project, user_id
     await publish_access_loss(session, project.workspace_id, user_id)
 
 
+async def publish_guest_access_loss(
+    session: AsyncSession, principal: Principal, project_id: UUID
+) -> None:
+    """Call it when a shared item leaves project `project_id` or becomes staff_only.
+
+    `entity.changed` refetches only what is on screen, and misses a disconnected device.
+    """
+    guest_ids = await session.scalars(
+        select_project_members(principal, project_id)
+        .where(Membership.role == Role.GUEST, Membership.user_id != principal.user_id)
+        .with_only_columns(Membership.user_id)
+        .order_by(Membership.user_id)
+    )
+    for guest_id in guest_ids.all():
+        await publish_access_loss(session, principal.workspace_id, guest_id)
+
+
 def validate_project_role(project: Project, role: Role, field_name: str) -> None:
     if role is Role.GUEST and project.type is ProjectType.INTERNAL:
         reason = f"project id={project.id} is internal and takes no guests."

@@ -18,6 +18,7 @@ from liaise.notifications.models import NotificationKind
 from liaise.projects.items import lock_item
 from liaise.projects.locking import get_writable_project
 from liaise.projects.models import Project
+from liaise.projects.roster import publish_guest_access_loss
 from liaise.realtime.publisher import EntityChange, create_project_audience, publish_change
 from liaise.tasks.assignment import admit_assignee, reconcile_assignee
 from liaise.tasks.listing import get_task
@@ -102,19 +103,24 @@ async def update_task(
     # PostgreSQL delivers identical notifications of one transaction once.
     await publish_task_change(session, task)
     previous_assignee_id, previous_due_date = task.assignee_id, task.due_date
-    previous_placement = (task.project_id, task.visibility)
+    previous_project_id, previous_visibility = task.project_id, task.visibility
     if changes.get("project_id", project.id) != project.id:
         project = await get_writable_project(session, principal, body.project_id, "project_id")
         task.project_id = project.id
         task.visibility = resolve_moved_visibility(principal)
     if "visibility" in changes:
         task.visibility = resolve_visibility(principal, project, body.visibility)
+    is_audience_changed = (
+        task.project_id != previous_project_id or task.visibility is not previous_visibility
+    )
+    if is_audience_changed and previous_visibility is Visibility.SHARED:
+        await publish_guest_access_loss(session, principal, previous_project_id)
 
     if changes.get("assignee_id", task.assignee_id) != task.assignee_id:
         if body.assignee_id is not None:
             await admit_assignee(session, principal, project, body.assignee_id, task.visibility)
         task.assignee_id = body.assignee_id
-    elif (task.project_id, task.visibility) != previous_placement:
+    elif is_audience_changed:
         await reconcile_assignee(session, principal, project, task)
 
     if "status" in changes:
