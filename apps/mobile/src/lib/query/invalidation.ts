@@ -9,7 +9,7 @@ const AFFECTED_SCOPES = {
   workspace: ['member', 'project', 'task'],
   member: ['member', 'project', 'task', 'partner', 'channel', 'event', 'note', 'dashboard'],
   invite: ['invite'],
-  partner: ['partner', 'project', 'member'],
+  partner: ['partner', 'project', 'member', 'channel', 'invite'],
   custom_group: ['custom_group', 'project'],
   project: ['project', 'member', 'task', 'channel', 'file', 'event', 'note', 'dashboard'],
   task: ['task', 'project', 'dashboard'],
