@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.sm },
   action: {
     minWidth: size.touchTarget,
     minHeight: size.touchTarget,
