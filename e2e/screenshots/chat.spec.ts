@@ -5,11 +5,11 @@ import {
   createDocument,
   createGroup,
   createPhoto,
-  inviteMember,
   openChannel,
   openMessageMenu,
   sendMessage,
 } from '../support/chat'
+import { inviteMember } from '../support/invites'
 import { defineTour } from '../support/screenshots'
 
 const LONG_NAME = 'Quarterly co-marketing and distribution review for the northern European region'

@@ -2,19 +2,9 @@ import { randomUUID } from 'node:crypto'
 import type { FileChooser } from '@playwright/test'
 import { Actor } from './api'
 import { type App, expect } from './app'
+import { inviteMember } from './invites'
 
 export const GROUP_NAME = 'Launch crew'
-
-export async function inviteMember(owner: Actor, displayName: string, role = 'member') {
-  const member = await Actor.signUp(displayName)
-  const invite = await owner.send('POST', `${owner.workspacePath}/invites`, {
-    email: member.login.email,
-    role,
-  })
-  await member.send('POST', `/invites/${invite.id}/accept`, { token: invite.token })
-  member.workspaceId = owner.workspaceId
-  return member
-}
 
 /** A new workspace with two people in one group. */
 export async function createGroup(name = GROUP_NAME, memberName = 'Ben Brandt') {

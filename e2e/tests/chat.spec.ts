@@ -5,12 +5,12 @@ import {
   createGroup,
   createPhoto,
   GROUP_NAME,
-  inviteMember,
   openChannel,
   openMessageMenu,
   sendMessage,
 } from '../support/chat'
 import { previewUrl } from '../support/environment'
+import { inviteMember } from '../support/invites'
 
 test('acceptance check 7: a message with an image reaches a device on another worker', async ({
   openApp,

@@ -1,4 +1,6 @@
 import { Image } from 'expo-image'
+import Handshake from 'lucide-react-native/icons/handshake'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { getAuthHeaders, type Schemas } from '../lib/api'
 import { getInitials } from '../lib/text'
@@ -74,6 +76,22 @@ export function NameTile({ name, size = 'md', initialCount = 1 }: NameTileProps)
   )
 }
 
+/** The guest badge where there is no room for its word. */
+function GuestMark() {
+  const { t } = useTranslation()
+  const { colors } = useTheme()
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('common.roles.guest')}
+      style={[styles.mark, { backgroundColor: colors.warning, borderColor: colors.card }]}
+    >
+      <Handshake color={colors.onTone} size={spacing.sm} strokeWidth={3} />
+    </View>
+  )
+}
+
 type AvatarStackProps = { people: Schemas['Person'][]; totalCount?: number }
 
 export function AvatarStack({ people, totalCount = people.length }: AvatarStackProps) {
@@ -84,6 +102,7 @@ export function AvatarStack({ people, totalCount = people.length }: AvatarStackP
       {people.map((person) => (
         <View key={person.userId} style={ringStyle}>
           <Avatar person={person} size="sm" />
+          {person.role === 'guest' && <GuestMark />}
         </View>
       ))}
       {hiddenCount > 0 && (
@@ -97,6 +116,14 @@ export function AvatarStack({ people, totalCount = people.length }: AvatarStackP
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  mark: {
+    position: 'absolute',
+    left: spacing.tight,
+    bottom: -spacing.tight,
+    padding: spacing.xxs,
+    borderWidth: size.hairline,
+    borderRadius: radius.pill,
+  },
   stack: { flexDirection: 'row', paddingLeft: spacing.tight },
   ring: { marginLeft: -spacing.tight, borderWidth: size.underline, borderRadius: radius.pill },
 })

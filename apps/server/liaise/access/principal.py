@@ -2,7 +2,7 @@
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 from typing import Annotated
 from uuid import UUID
 
@@ -33,6 +33,10 @@ class Principal:
     @property
     def is_staff(self) -> bool:
         return self.role is not Role.GUEST
+
+
+# For builders of hot statements: building one costs more than PostgreSQL takes to run it.
+cache_by_principal = lru_cache(maxsize=512)
 
 
 @cache

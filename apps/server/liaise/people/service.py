@@ -5,15 +5,14 @@ from dataclasses import replace
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, null
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, func, null
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.access.partners import select_readable_contacts
 from liaise.access.people import select_readable_members, select_readable_people
-from liaise.access.principal import Principal, require_staff_role
+from liaise.access.principal import Principal, cache_by_principal, require_staff_role
 from liaise.accounts.models import User
 from liaise.core.errors import InvalidFieldError, NotFoundError
-from liaise.core.models import match_ids
 from liaise.core.pagination import Page, fetch_page
 from liaise.core.text_search import match_text
 from liaise.partners.models import Partner, PartnerContact
@@ -32,6 +31,13 @@ def select_person_columns(memberships: Select[Membership]) -> Select[*tuple[Any,
     ).join_from(Membership, User, User.id == Membership.user_id)
 
 
+@cache_by_principal
+def select_people_by_ids(principal: Principal) -> Select[*tuple[Any, ...]]:
+    user_ids = bindparam("user_ids", type_=ARRAY(Uuid()))
+    readable = select_readable_people(principal).where(Membership.user_id == any_(user_ids))
+    return select_person_columns(readable)
+
+
 async def load_people(
     session: AsyncSession, principal: Principal, user_ids: Iterable[UUID | None]
 ) -> dict[UUID | None, Person]:
@@ -39,8 +45,7 @@ async def load_people(
     distinct_ids = {user_id for user_id in user_ids if user_id is not None}
     if not distinct_ids:
         return {}
-    readable = select_readable_people(principal).where(match_ids(Membership.user_id, distinct_ids))
-    rows = await session.execute(select_person_columns(readable))
+    rows = await session.execute(select_people_by_ids(principal), {"user_ids": list(distinct_ids)})
     return {row.user_id: Person.from_row(row) for row in rows}
 
 

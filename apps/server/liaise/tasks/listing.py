@@ -4,11 +4,11 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression
+from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.access.notes import select_readable_notes
-from liaise.access.principal import Principal
+from liaise.access.principal import Principal, cache_by_principal
 from liaise.access.projects import select_readable_projects
 from liaise.access.rows import get_row
 from liaise.access.tasks import (
@@ -93,11 +93,14 @@ async def fetch_task_page(
     return Page(items=items, next_cursor=next_cursor)
 
 
+@cache_by_principal
+def select_task_by_id(principal: Principal) -> Select[*tuple[Any, ...]]:
+    task = select_readable_tasks(principal).where(Task.id == bindparam("task_id"))
+    return add_detail_columns(principal, task)
+
+
 async def get_task(session: AsyncSession, principal: Principal, task_id: UUID) -> TaskResponse:
-    statement = add_detail_columns(
-        principal, select_readable_tasks(principal).where(Task.id == task_id)
-    )
-    rows = (await session.execute(statement)).all()
+    rows = (await session.execute(select_task_by_id(principal), {"task_id": task_id})).all()
     if not rows:
         raise NotFoundError(Task, task_id)
     [task] = await create_task_responses(session, principal, rows)

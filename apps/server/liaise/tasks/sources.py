@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.access.messages import select_readable_messages
 from liaise.access.notes import select_readable_notes
-from liaise.access.principal import Principal
+from liaise.access.principal import Principal, cache_by_principal
 from liaise.access.projects import resolve_visibility
 from liaise.access.rows import get_referenced_rows
 from liaise.channels.project_channels import get_project_channel
@@ -55,6 +55,7 @@ async def resolve_new_task_visibility(
     return resolve_visibility(principal, project, body.visibility)
 
 
+@cache_by_principal
 def list_source_columns(principal: Principal) -> list[Label[UUID]]:
     """The source note's id and the source message's channel id, each NULL unless readable."""
     note_id = (

@@ -2,7 +2,7 @@ import { ApiError } from '../../lib/api'
 import type { FileService, LocalFile, TransferOptions } from '../../services/files'
 import { getRemoteSource, splitFileName } from './file'
 
-const PHOTO_TYPE_PATTERN = /^image\/(jpeg|jpg|png|heic|heif|webp|avif)/
+const PHOTO_TYPE_PATTERN = /^image\/(jpeg|jpg|png|heic|heif|webp|avif|dng|x-adobe-dng)/
 
 export function createFileError(code: string, message: string): ApiError {
   return new ApiError(undefined, { code, message })

@@ -39,7 +39,7 @@ export function MyTasksSection({ hasAnyTask }: { hasAnyTask: boolean }) {
         {(tasks) => (
           <RowGroup>
             {tasks.slice(0, PREVIEW_COUNT).map((task) => (
-              <TaskRow key={task.id} task={task} showsProject />
+              <TaskRow key={task.id} task={task} showsProject showsVisibility />
             ))}
             {tasks.length === 0 && (
               <Row

@@ -16,6 +16,7 @@ import { createMembersQuery, createProjectMembersQuery } from '../people/queries
 import {
   createGroupedProjectsQuery,
   createProjectDashboardQuery,
+  createProjectQuery,
   createProjectsQuery,
 } from '../projects/queries'
 import { createTasksQuery } from '../tasks/queries'
@@ -54,6 +55,7 @@ class Prefetcher {
 }
 
 async function prefetchProject(prefetcher: Prefetcher, workspaceId: string, projectId: string) {
+  await prefetcher.fetchRow(createProjectQuery(workspaceId, projectId))
   await prefetcher.fetchRow(createProjectDashboardQuery(workspaceId, projectId))
   await prefetcher.fetchList(createTasksQuery(workspaceId, { projectId }))
   await prefetcher.fetchList(createProjectMembersQuery(workspaceId, projectId))

@@ -73,15 +73,16 @@ function findCachedProject(workspaceId: string, id: string | null): Project | un
 }
 
 /** Fetches nothing while `id` is null. */
+export function createProjectQuery(workspaceId: string, id: string | null) {
+  return queryOptions({
+    queryKey: projectKeys.detail(workspaceId, id),
+    queryFn: id ? ({ signal }) => api.get('/projects/{id}', { path: { id }, signal }) : skipToken,
+  })
+}
+
 export function useProject(id: string | null) {
   const workspaceId = useWorkspace().id
-  return useRowQuery(
-    {
-      queryKey: projectKeys.detail(workspaceId, id),
-      queryFn: id ? ({ signal }) => api.get('/projects/{id}', { path: { id }, signal }) : skipToken,
-    },
-    () => findCachedProject(workspaceId, id),
-  )
+  return useRowQuery(createProjectQuery(workspaceId, id), () => findCachedProject(workspaceId, id))
 }
 
 export function createProjectDashboardQuery(workspaceId: string, id: string) {

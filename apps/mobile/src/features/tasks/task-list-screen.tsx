@@ -34,7 +34,7 @@ export function TaskListScreen({ route }: ScreenProps<'TaskList'>) {
           <TaskRow
             task={task}
             showsProject={!isProjectList}
-            showsVisibility={project?.type === 'external'}
+            showsVisibility={project?.type !== 'internal'}
           />
         )}
         empty={

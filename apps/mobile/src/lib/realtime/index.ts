@@ -1,5 +1,4 @@
 // Features subscribe to frames here. The subscriptions outlive any one socket.
-import { useEffect, useEffectEvent } from 'react'
 import { create } from 'zustand'
 import type { SocketFactory } from '../../services/types'
 import type { Session } from '../../stores/session'
@@ -18,11 +17,6 @@ export const useRealtimeStore = create(() => ({ isReady: false }))
 export function subscribeToFrames(listener: FrameListener): () => void {
   listeners.add(listener)
   return () => listeners.delete(listener)
-}
-
-export function useFrames(listener: FrameListener): void {
-  const handleFrame = useEffectEvent(listener)
-  useEffect(() => subscribeToFrames((frame) => handleFrame(frame)), [])
 }
 
 export function sendFrame(frame: ClientFrame): void {
