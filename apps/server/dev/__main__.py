@@ -33,6 +33,7 @@ def run_dev_server(port: int = 8000) -> None:
         reload=True,
         reload_dirs=[str(SERVER_DIRECTORY / "liaise"), str(SERVER_DIRECTORY / "dev")],
         ws_max_size=MAX_WEBSOCKET_FRAME_BYTES,
+        ws_per_message_deflate=False,
         access_log=False,
     )
 

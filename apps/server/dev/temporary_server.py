@@ -42,7 +42,11 @@ async def run_workers(
         "PUBLIC_URL": str(settings.public_url),
     }
     command = [sys.executable, "-m", "uvicorn", "--factory", "dev.app:create_dev_app"]
-    options = ["--log-level=warning", f"--ws-max-size={MAX_WEBSOCKET_FRAME_BYTES}"]
+    options = [
+        "--log-level=warning",
+        "--ws-per-message-deflate=false",
+        f"--ws-max-size={MAX_WEBSOCKET_FRAME_BYTES}",
+    ]
     workers = [
         await asyncio.create_subprocess_exec(*command, *options, f"--port={port}", env=environment)
         for port in ports

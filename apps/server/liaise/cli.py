@@ -91,6 +91,8 @@ def serve_api(
         port=port,
         workers=workers,
         ws_max_size=MAX_WEBSOCKET_FRAME_BYTES,
+        # Frames are small, and each socket would compress its own copy.
+        ws_per_message_deflate=False,
         # Request targets can contain search text and link secrets.
         access_log=False,
     )
