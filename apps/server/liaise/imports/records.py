@@ -94,7 +94,7 @@ def parse_contact(record: Record) -> ContactCreate | None:
 
 
 def parse_record(row_number: int, row: list[str], fields: list[ImportField]) -> Record:
-    cells = {
+    cells: dict[ImportField, str] = {
         import_field: cell if import_field is ImportField.NOTES else cell.strip()
         for import_field, cell in zip(fields, row, strict=False)
         if import_field is not ImportField.IGNORE and cell.strip()
