@@ -2,7 +2,9 @@
 
 import csv
 import re
-from datetime import date
+import unicodedata
+from contextlib import suppress
+from datetime import UTC, date, datetime
 from io import StringIO
 
 from pydantic_core import PydanticCustomError
@@ -10,6 +12,7 @@ from pydantic_core import PydanticCustomError
 FORMULA_PATTERN = re.compile(r"'*(?:[\t\r\n]|\s*[=+\-@])")
 YEAR_FIRST_PATTERN = re.compile(r"(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?:[ T]\d.*)?")
 YEAR_LAST_PATTERN = re.compile(r"(\d\d?)([-/.])(\d\d?)\2(\d{4})(?: \d.*)?")
+MONTH_NAME_FORMATS = ("%d %b %Y", "%d %B %Y", "%b %d %Y", "%B %d %Y")
 
 
 def format_cell(text: str) -> str:
@@ -34,8 +37,19 @@ def parse_tags(cell: str) -> list[str]:
     return [tag for row in rows for tag in row if tag.strip()]
 
 
+def normalize_characters(cell: str) -> str:
+    """Replace full-width digits and no-break spaces with their ASCII forms."""
+    return unicodedata.normalize("NFKC", cell)
+
+
 def parse_date(cell: str) -> date:
     """Raise ValueError unless `cell` can mean exactly one date."""
+    cell = normalize_characters(cell)
+    for date_format in MONTH_NAME_FORMATS if re.search("[a-zA-Z]{3}", cell) else ():
+        with suppress(ValueError):
+            return (
+                datetime.strptime(re.sub(r"\W+", " ", cell), date_format).replace(tzinfo=UTC).date()
+            )
     if match := YEAR_FIRST_PATTERN.fullmatch(cell):
         return date(*map(int, match.groups()))
     if not (match := YEAR_LAST_PATTERN.fullmatch(cell)):

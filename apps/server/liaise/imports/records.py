@@ -10,7 +10,7 @@ from pydantic.alias_generators import to_snake
 from pydantic_core import PydanticCustomError
 
 from liaise.core.errors import InvalidFieldError
-from liaise.imports.cells import parse_date, parse_tags, parse_website
+from liaise.imports.cells import normalize_characters, parse_date, parse_tags, parse_website
 from liaise.imports.columns import match_columns
 from liaise.imports.schemas import CellProblem, ImportColumn, ImportField
 from liaise.imports.tables import Table, read_table
@@ -28,7 +28,7 @@ PARTNER_PARSERS: dict[ImportField, Callable[[str], Any]] = {
     ImportField.TAGS: parse_tags,
     ImportField.STATUS: str.lower,
     ImportField.NOTES: str,
-    ImportField.CONTACT_INTERVAL_DAYS: str,
+    ImportField.CONTACT_INTERVAL_DAYS: normalize_characters,
     ImportField.RENEWAL_DATE: parse_date,
 }
 

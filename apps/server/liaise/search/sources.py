@@ -4,7 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, func, null, select
+from sqlalchemy import Select, SQLColumnExpression, func, null, select
 
 from liaise.access.events import select_readable_events
 from liaise.access.files import match_published_file, select_readable_files
@@ -16,7 +16,7 @@ from liaise.access.projects import select_readable_projects
 from liaise.access.tasks import select_readable_tasks
 from liaise.accounts.models import User
 from liaise.channels.models import Channel
-from liaise.core.text_search import match_search_text, match_text, match_trigram_text
+from liaise.core.text_search import match_search_text, match_text
 from liaise.events.models import Event
 from liaise.files.models import FileItem
 from liaise.messages.models import Message
@@ -40,14 +40,6 @@ class SearchSource:
     is_sorted_by_title: bool = False
 
 
-def match_indexed_text(
-    model: type[Task | MeetingNote | Message], query: str
-) -> ColumnElement[bool]:
-    return and_(
-        match_trigram_text(model.trigram_text, query), match_search_text(model.search_text, query)
-    )
-
-
 def select_partners(principal: Principal, query: str) -> Select[Partner]:
     return select_readable_partners(principal).where(match_search_text(Partner.search_text, query))
 
@@ -69,11 +61,11 @@ def select_projects(principal: Principal, query: str) -> Select[Project]:
 
 
 def select_tasks(principal: Principal, query: str) -> Select[Task]:
-    return select_readable_tasks(principal).where(match_indexed_text(Task, query))
+    return select_readable_tasks(principal).where(match_search_text(Task.search_text, query))
 
 
 def select_notes(principal: Principal, query: str) -> Select[MeetingNote]:
-    return select_readable_notes(principal).where(match_indexed_text(MeetingNote, query))
+    return select_readable_notes(principal).where(match_search_text(MeetingNote.search_text, query))
 
 
 def select_files(principal: Principal, query: str) -> Select[FileItem]:
@@ -88,7 +80,7 @@ def select_events(principal: Principal, query: str) -> Select[Event]:
 
 def select_messages(principal: Principal, query: str) -> Select[Message]:
     return select_readable_messages(principal).where(
-        Message.deleted_at.is_(None), match_indexed_text(Message, query)
+        Message.deleted_at.is_(None), match_search_text(Message.search_text, query)
     )
 
 

@@ -12,6 +12,8 @@ BODIES = {NotificationKind.MENTION: func.concat("You were mentioned: ", TaskComm
 
 
 def select_comment_content() -> Select[*tuple[Any, ...]]:
-    return select_source_content("task", Task.id, Task.title, BODIES).where(
-        TaskComment.id == Notification.source_id, match_comment_reader()
+    return (
+        select_source_content("task", Task.id, Task.title, BODIES)
+        .join_from(TaskComment, Task)
+        .where(TaskComment.id == Notification.source_id, match_comment_reader())
     )
