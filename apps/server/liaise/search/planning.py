@@ -6,12 +6,14 @@ on the term. PostgreSQL cannot estimate how many rows a phrase matches well enou
 
 from typing import Any
 
-from sqlalchemy import SQLColumnExpression, func, text
+from sqlalchemy import ColumnElement, SQLColumnExpression, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.access.channels import select_readable_channels
 from liaise.access.principal import Principal
+from liaise.access.projects import select_joined_project_ids
 from liaise.channels.models import Channel
+from liaise.core.models import match_ids
 from liaise.events.models import Event
 from liaise.files.models import FileItem
 from liaise.messages.models import Message
@@ -37,12 +39,17 @@ SET_PLANNER_OPTIONS = text(
 )
 
 
-async def list_scanned_types(session: AsyncSession, principal: Principal) -> list[ResultType]:
-    """Return the types of `TRIGRAM_COLUMNS` of which `principal` reads few rows."""
-    scanned_types = [] if principal.is_staff else [ResultType.TASK, ResultType.NOTE]
+async def get_scan_conditions(
+    session: AsyncSession, principal: Principal
+) -> dict[ResultType, ColumnElement[bool]]:
+    """For each type of which `principal` reads few rows, return an indexed condition on them."""
+    conditions: dict[ResultType, ColumnElement[bool]] = {}
+    if not principal.is_staff:
+        project_ids = await session.scalars(select_joined_project_ids(principal))
+        conditions[ResultType.TASK] = match_ids(Task.project_id, project_ids)
+    channels = select_readable_channels(principal).with_only_columns(Channel.id, Channel.revision)
+    rows = (await session.execute(channels)).all()
     # A channel's revision is an upper bound of its message count.
-    channels = select_readable_channels(principal)
-    message_count = await session.scalar(channels.with_only_columns(func.sum(Channel.revision)))
-    if (message_count or 0) <= MAX_SCANNED_MESSAGE_COUNT:
-        scanned_types.append(ResultType.MESSAGE)
-    return scanned_types
+    if sum(row.revision for row in rows) <= MAX_SCANNED_MESSAGE_COUNT:
+        conditions[ResultType.MESSAGE] = match_ids(Message.channel_id, (row.id for row in rows))
+    return conditions

@@ -18,7 +18,7 @@ from liaise.access.rows import get_selected_model
 from liaise.core.errors import InvalidFieldError
 from liaise.core.pagination import fetch_page
 from liaise.core.text_search import match_trigram_text, normalize_text
-from liaise.search.planning import SET_PLANNER_OPTIONS, TRIGRAM_COLUMNS, list_scanned_types
+from liaise.search.planning import SET_PLANNER_OPTIONS, TRIGRAM_COLUMNS, get_scan_conditions
 from liaise.search.schemas import ResultType, SearchPage, SearchQuery, SearchResult
 from liaise.search.sources import SEARCH_SOURCES
 
@@ -51,12 +51,13 @@ async def search_workspace(
     if not query.query:
         return page
     await session.execute(SET_PLANNER_OPTIONS)
-    scanned_types = await list_scanned_types(session, principal)
+    scan_conditions = await get_scan_conditions(session, principal)
     for result_type in [query.type] if query.type else ResultType:
         source = SEARCH_SOURCES[result_type]
         matches = source.select_matches(principal, query.query)
         sort_column = source.title if source.is_sorted_by_title else source.occurred_at
-        if result_type in scanned_types:
+        if result_type in scan_conditions:
+            matches = matches.where(scan_conditions[result_type])
             # An expression keeps PostgreSQL from walking the whole workspace in time order.
             sort_column = sort_column + timedelta(0)
         elif result_type in TRIGRAM_COLUMNS:
