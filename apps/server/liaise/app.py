@@ -11,6 +11,7 @@ from pydantic.alias_generators import to_camel
 from liaise.accounts.router import router as accounts_router
 from liaise.avatars.router import router as avatars_router
 from liaise.channels.router import router as channels_router
+from liaise.comments.router import router as comments_router
 from liaise.core.body_limit import BodyLimitMiddleware
 from liaise.core.database import create_engine, create_session_factory
 from liaise.core.error_handlers import ErrorResponse, register_error_handlers
@@ -18,9 +19,11 @@ from liaise.core.settings import Settings
 from liaise.custom_groups.router import router as custom_groups_router
 from liaise.dashboards.router import router as dashboards_router
 from liaise.events.router import router as events_router
+from liaise.exports.router import router as exports_router
 from liaise.feedback.router import router as feedback_router
 from liaise.files.router import router as files_router
 from liaise.health.router import router as health_router
+from liaise.imports.router import router as imports_router
 from liaise.invites.router import router as invites_router
 from liaise.mail.sender import MailSender
 from liaise.mail.smtp import create_smtp_sender
@@ -36,7 +39,9 @@ from liaise.realtime.connections import ConnectionRegistry
 from liaise.realtime.frames import frame_documentation
 from liaise.realtime.listener import run_listener
 from liaise.realtime.router import router as realtime_router
+from liaise.relationships.router import router as relationships_router
 from liaise.scheduler import list_jobs, run_scheduler
+from liaise.search.router import router as search_router
 from liaise.tasks.router import router as tasks_router
 from liaise.workspaces.router import router as workspaces_router
 
@@ -55,6 +60,11 @@ ROUTERS = (
     avatars_router,
     people_router,
     partners_router,
+    comments_router,
+    relationships_router,
+    search_router,
+    imports_router,
+    exports_router,
     custom_groups_router,
     workspaces_router,
     accounts_router,

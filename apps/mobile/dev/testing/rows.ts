@@ -48,6 +48,9 @@ export const buildPartner = defineBuilder<Schemas['PartnerResponse']>(() => ({
   tags: [],
   status: 'active',
   notes: '',
+  relationshipOwnerId: null,
+  contactIntervalDays: null,
+  renewalDate: null,
   createdAt: CREATED_AT,
   updatedAt: CREATED_AT,
 }))
@@ -93,6 +96,7 @@ export const buildTask = defineBuilder<Schemas['TaskResponse']>(() => ({
   sourceNoteId: null,
   sourceMessageId: null,
   sourceChannelId: null,
+  commentCount: 0,
   canEdit: true,
   canChangeStatus: true,
   canDelete: true,

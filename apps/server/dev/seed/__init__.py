@@ -10,6 +10,7 @@ from dev.seed.notes import seed_notes
 from dev.seed.partners import seed_partners
 from dev.seed.people import TEST_LOGINS, seed_people
 from dev.seed.projects import seed_projects
+from dev.seed.relationships import seed_relationships
 from dev.seed.tasks import seed_tasks
 from liaise.accounts.models import User
 from liaise.core.database import create_engine, create_session_factory
@@ -30,4 +31,5 @@ async def seed_database(settings: Settings) -> None:
             await seed_channels(session, settings.storage_directory, people, projects)
             event_ids = await seed_events(session, people, projects)
             await seed_notes(session, people, projects, event_ids)
+            await seed_relationships(session, people, partner_ids)
     await engine.dispose()

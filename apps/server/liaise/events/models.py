@@ -6,6 +6,11 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liaise.core.models import Base, Visibility, WorkspaceEntity
+from liaise.core.text_search import (
+    create_search_column,
+    create_trigram_column,
+    create_trigram_index,
+)
 
 
 class Rsvp(StrEnum):
@@ -27,6 +32,7 @@ class Event(WorkspaceEntity):
         ),
         Index("ix_events_start_order", "workspace_id", "starts_at", "id", "ends_at"),
         Index(None, "reminder_due_at", postgresql_where=text("reminder_due_at IS NOT NULL")),
+        create_trigram_index(),
         Index(None, "project_id", "ends_at"),
     )
 
@@ -35,6 +41,8 @@ class Event(WorkspaceEntity):
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]
     location: Mapped[str | None]
+    search_text: Mapped[str] = create_search_column("ARRAY[title, location]")
+    trigram_text: Mapped[str] = create_trigram_column("ARRAY[title, location]")
     call_room: Mapped[str | None]
     reminder_minutes: Mapped[int | None]
     # NULL if the event has no reminder, or its notifications have been created.

@@ -7,6 +7,11 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from liaise.core.clock import get_current_time
 from liaise.core.models import Base, Visibility, WorkspaceEntity
+from liaise.core.text_search import (
+    create_search_column,
+    create_trigram_column,
+    create_trigram_index,
+)
 
 
 class FileStatus(StrEnum):
@@ -28,7 +33,8 @@ class Blob(Base):
 class FileItem(WorkspaceEntity):
     __tablename__ = "files"
     __table_args__ = (
-        Index(None, "workspace_id"),
+        Index(None, "workspace_id", "created_at", "id"),
+        create_trigram_index(),
         Index(None, "project_id", "created_at", "id"),
         Index(None, "upload_started_at", postgresql_where=text("message_id IS NULL")),
         CheckConstraint(
@@ -48,6 +54,8 @@ class FileItem(WorkspaceEntity):
     attachment_index: Mapped[int | None]
     uploader_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     name: Mapped[str]
+    search_text: Mapped[str] = create_search_column("ARRAY[name]")
+    trigram_text: Mapped[str] = create_trigram_column("ARRAY[name]")
     mime_type: Mapped[str]
     size_bytes: Mapped[int]
     status: Mapped[FileStatus]

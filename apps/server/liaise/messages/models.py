@@ -7,6 +7,11 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from liaise.core.clock import get_current_time
 from liaise.core.models import Base, WorkspaceEntity
+from liaise.core.text_search import (
+    create_search_column,
+    create_trigram_column,
+    create_trigram_index,
+)
 
 
 class Message(WorkspaceEntity):
@@ -14,7 +19,9 @@ class Message(WorkspaceEntity):
     __table_args__ = (
         UniqueConstraint("channel_id", "sequence"),
         UniqueConstraint("channel_id", "revision"),
-        Index(None, "workspace_id"),
+        Index(None, "workspace_id", "created_at", "id"),
+        Index(None, "author_id", "created_at"),
+        create_trigram_index(),
         Index(None, "quoted_message_id", postgresql_where=text("quoted_message_id IS NOT NULL")),
     )
 
@@ -24,6 +31,8 @@ class Message(WorkspaceEntity):
     sequence: Mapped[int]
     revision: Mapped[int]
     body: Mapped[str]
+    search_text: Mapped[str] = create_search_column("ARRAY[body]")
+    trigram_text: Mapped[str] = create_trigram_column("ARRAY[body]")
     mentioned_user_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid()), default=list)
     quoted_message_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("messages.id", ondelete="SET NULL")

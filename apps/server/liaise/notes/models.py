@@ -6,6 +6,11 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from liaise.core.clock import get_current_time
 from liaise.core.models import Base, Visibility, WorkspaceEntity
+from liaise.core.text_search import (
+    create_search_column,
+    create_trigram_column,
+    create_trigram_index,
+)
 
 FIRST_REVISION = 1
 
@@ -14,6 +19,7 @@ class MeetingNote(WorkspaceEntity):
     __tablename__ = "meeting_notes"
     __table_args__ = (
         Index(None, "workspace_id", "updated_at", "id"),
+        create_trigram_index(),
         Index(None, "project_id", "updated_at", "id"),
     )
 
@@ -23,6 +29,8 @@ class MeetingNote(WorkspaceEntity):
     )
     title: Mapped[str]
     body: Mapped[str] = mapped_column(deferred=True, deferred_raiseload=True)
+    search_text: Mapped[str] = create_search_column("ARRAY[title, body]")
+    trigram_text: Mapped[str] = create_trigram_column("ARRAY[title, body]")
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # False once the author has left the workspace, so that rejoining restores nothing.
     author_has_access: Mapped[bool] = mapped_column(default=True)

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -26,6 +26,9 @@ class Partner(WorkspaceEntity):
     tags: Mapped[list[str]] = mapped_column(default=list)
     status: Mapped[PartnerStatus] = mapped_column(default=PartnerStatus.ACTIVE)
     notes: Mapped[str] = mapped_column(default="")
+    relationship_owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    contact_interval_days: Mapped[int | None]
+    renewal_date: Mapped[date | None]
     search_text: Mapped[str] = create_search_column("ARRAY[name, industry] || tags")
     search_name: Mapped[str] = create_search_column("ARRAY[name]")
     updated_at: Mapped[datetime] = mapped_column(
@@ -44,5 +47,8 @@ class PartnerContact(WorkspaceEntity):
     name: Mapped[NameColumn]
     # Stored in lower case.
     email: Mapped[str]
+    role: Mapped[str | None]
+    phone: Mapped[str | None]
+    search_text: Mapped[str] = create_search_column("ARRAY[name, email, role, phone]")
     # Set once the contact has joined the workspace.
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))

@@ -1,4 +1,5 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Query
 
@@ -43,7 +44,13 @@ async def update_member(
 
 @router.delete("/workspaces/{id}/members/{userId}", status_code=204)
 async def remove_member(
-    user_id: PathUserId, session: RequestSession, principal: WorkspacePrincipal
+    user_id: PathUserId,
+    session: RequestSession,
+    principal: WorkspacePrincipal,
+    successor_id: Annotated[UUID | None, Query(alias="successorId")] = None,
 ) -> None:
-    """Remove a person, as the owner; or leave, by naming oneself."""
-    await workflows.remove_member(session, principal, user_id)
+    """Remove a person, as the owner; or leave, by naming oneself.
+
+    `successorId`, who is staff, takes over the person's partners and open tasks.
+    """
+    await workflows.remove_member(session, principal, user_id, successor_id)

@@ -17,7 +17,7 @@ from liaise.core.pagination import Page, fetch_page
 from liaise.core.text_search import match_text
 from liaise.partners.models import Partner, PartnerContact
 from liaise.people.schemas import MemberQuery, MemberResponse, Person
-from liaise.workspaces.models import Membership, Workspace
+from liaise.workspaces.models import Membership, Role, Workspace
 
 
 def select_person_columns(memberships: Select[Membership]) -> Select[*tuple[Any, ...]]:
@@ -62,6 +62,16 @@ async def get_referenced_members(
         reason = f"member with userId={min(unknown_ids)} was not found."
         raise InvalidFieldError(field_name, "not_found", reason)
     return members
+
+
+async def get_referenced_staff(
+    session: AsyncSession, principal: Principal, user_id: UUID, field_name: str
+) -> Membership:
+    [member] = await get_referenced_members(session, principal, [user_id], field_name)
+    if member.role is Role.GUEST:
+        reason = f"userId={user_id} is a guest; expected the owner or a member."
+        raise InvalidFieldError(field_name, "not_staff", reason)
+    return member
 
 
 def select_member_columns(

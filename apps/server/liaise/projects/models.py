@@ -1,9 +1,11 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from liaise.core.clock import get_current_time
 from liaise.core.models import Base, NameColumn, WorkspaceEntity
 from liaise.core.text_search import create_search_column
 
@@ -73,3 +75,4 @@ class ProjectGuestRecord(Base):
         ForeignKey("projects.id", ondelete="CASCADE"), primary_key=True
     )
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -4,9 +4,10 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, bindparam
+from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from liaise.access.comments import match_readable_comment
 from liaise.access.notes import select_readable_notes
 from liaise.access.principal import Principal, cache_by_principal
 from liaise.access.projects import select_readable_projects
@@ -17,6 +18,7 @@ from liaise.access.tasks import (
     can_edit_task,
     select_readable_tasks,
 )
+from liaise.comments.models import TaskComment
 from liaise.core.clock import get_current_date, get_week_start
 from liaise.core.errors import NotFoundError
 from liaise.core.pagination import Page, PageQuery, fetch_page
@@ -42,8 +44,12 @@ STATUS_ORDER = (Task.status, *DUE_DATE_ORDER)
 
 
 def add_detail_columns(principal: Principal, tasks: Select[Task]) -> Select[*tuple[Any, ...]]:
+    comment_count = select(func.count(TaskComment.id)).where(match_readable_comment(principal))
     return tasks.join(Project, Project.id == Task.project_id).add_columns(
-        Project.name.label("project_name"), Project.archived, *list_source_columns(principal)
+        Project.name.label("project_name"),
+        Project.archived,
+        *list_source_columns(principal),
+        comment_count.correlate(Task).label("comment_count"),
     )
 
 
@@ -71,11 +77,12 @@ async def create_task_responses(
             source_note_id=note_id,
             source_message_id=task.source_message_id if channel_id else None,
             source_channel_id=channel_id,
+            comment_count=comment_count,
             can_edit=not is_archived and can_edit_task(principal, task),
             can_change_status=not is_archived and can_change_task_status(principal, task),
             can_delete=not is_archived and can_delete_task(principal, task),
         )
-        for task, project_name, is_archived, note_id, channel_id, *_ in rows
+        for task, project_name, is_archived, note_id, channel_id, comment_count, *_ in rows
     ]
 
 

@@ -6,6 +6,11 @@ from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index,
 from sqlalchemy.orm import Mapped, mapped_column
 
 from liaise.core.models import Visibility, WorkspaceEntity
+from liaise.core.text_search import (
+    create_search_column,
+    create_trigram_column,
+    create_trigram_index,
+)
 
 
 class TaskPriority(StrEnum):
@@ -45,6 +50,8 @@ class Task(WorkspaceEntity):
             *("workspace_id", "assignee_id", "sort_rank", "created_at", "id"),
             postgresql_include=["project_id", "status", "due_date", "completed_at", "visibility"],
         ),
+        Index(None, "workspace_id", "created_at", "id"),
+        create_trigram_index(),
         Index(None, "due_date", postgresql_where=text("completed_at IS NULL")),
         Index(None, "source_note_id", postgresql_where=text("source_note_id IS NOT NULL")),
         Index(None, "source_message_id", postgresql_where=text("source_message_id IS NOT NULL")),
@@ -53,6 +60,8 @@ class Task(WorkspaceEntity):
     project_id: Mapped[UUID] = mapped_column(ForeignKey("projects.id", ondelete="CASCADE"))
     title: Mapped[str]
     description: Mapped[str] = mapped_column(default="")
+    search_text: Mapped[str] = create_search_column("ARRAY[title, description]")
+    trigram_text: Mapped[str] = create_trigram_column("ARRAY[title, description]")
     assignee_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     creator_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     due_date: Mapped[date | None]

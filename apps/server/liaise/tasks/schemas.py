@@ -84,6 +84,8 @@ class TaskResponse(ApiModel):
     """The message that the task was made from, if it is not deleted and the caller may read it."""
     source_channel_id: UUID | None
     """The channel of `sourceMessageId`."""
+    comment_count: int
+    """The comments that the caller may read."""
     can_edit: bool
     can_change_status: bool
     can_delete: bool

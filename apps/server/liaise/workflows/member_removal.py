@@ -24,6 +24,7 @@ from liaise.realtime.publisher import (
     publish_access_loss,
     publish_staff_change,
 )
+from liaise.relationships.ownership import reassign_partners
 from liaise.tasks.models import Task
 from liaise.workflows.projects import unassign_open_tasks
 from liaise.workspaces.memberships import publish_member_change
@@ -97,6 +98,7 @@ async def end_membership(session: AsyncSession, membership: Membership) -> None:
     await remove_user_from_notes(session, workspace_id, user_id)
     await delete_workspace_notifications(session, workspace_id, user_id)
     await unlink_contacts(session, membership)
+    await reassign_partners(session, membership, None)
     await revoke_related_invites(session, membership)
     await unassign_open_tasks(session, user_id, Task.workspace_id == workspace_id)
 

@@ -12,6 +12,7 @@ from liaise.people.schemas import MemberUpdate
 from liaise.people.service import get_membership, get_referenced_members
 from liaise.projects.roster import get_joinable_projects, insert_project_member
 from liaise.realtime.publisher import publish_access_loss
+from liaise.workflows.handover import transfer_responsibilities
 from liaise.workflows.member_removal import end_membership, lock_joined_projects, unlink_contacts
 from liaise.workspaces.memberships import lock_workspace, publish_member_change
 from liaise.workspaces.models import Membership, MembershipStatus, Role, Workspace
@@ -65,12 +66,16 @@ async def change_role(
         await promote_guest(session, membership)
 
 
-async def remove_member(session: AsyncSession, principal: Principal, user_id: UUID) -> None:
+async def remove_member(
+    session: AsyncSession, principal: Principal, user_id: UUID, successor_id: UUID | None = None
+) -> None:
     principal = await lock_workspace(session, principal)
     membership = await get_membership(session, principal, user_id)
     if user_id != principal.user_id:
         require_owner_role(principal, "remove another person")
     reject_owner(membership)
+    if successor_id is not None:
+        await transfer_responsibilities(session, principal, membership, successor_id)
     await end_membership(session, membership)
 
 

@@ -87,6 +87,7 @@ export function buildTask(base: Task | TaskIdentity, { project, ...values }: Tas
     sourceNoteId: null,
     sourceMessageId: null,
     sourceChannelId: null,
+    commentCount: 0,
     canEdit: true,
     canChangeStatus: true,
     canDelete: true,

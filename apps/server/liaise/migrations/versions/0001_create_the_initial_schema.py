@@ -16,6 +16,27 @@ def upgrade() -> None:
         RETURN lower(unaccent(array_to_string(texts, chr(10))) COLLATE "und-x-icu") COLLATE "default"
         """
     )
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    # pg_trgm indexes only what the database's locale calls alphanumeric, which in locale C is
+    # ASCII. This maps UTF-8 continuation bytes to [a-z0-9], drops lead bytes and maps the rest
+    # to "q". The mapping is lossy, and preserves substrings.
+    continuation_bytes = "".join(map(chr, range(0x80, 0xC0)))
+    replacements = ("abcdefghijklmnopqrstuvwxyz0123456789" * 2)[:64]
+    op.execute(
+        f"""
+        CREATE FUNCTION create_trigram_text(texts text[]) RETURNS text IMMUTABLE PARALLEL SAFE
+        LANGUAGE plpgsql SET search_path FROM CURRENT AS $$
+        DECLARE result text := create_search_text(texts);
+        BEGIN
+            IF octet_length(result) > length(result) THEN
+                result := convert_from(convert_to(result, 'UTF8'), 'LATIN1');
+                result := regexp_replace(result, '[{chr(0xC0)}-{chr(0xFF)}]', '', 'g');
+                result := translate(result, '{continuation_bytes}', '{replacements}');
+            END IF;
+            RETURN regexp_replace(result, '[^a-z0-9]', 'q', 'g');
+        END $$
+        """
+    )
     op.create_table(
         "blobs",
         sa.Column("storage_key", sa.Text(), nullable=False),
@@ -317,6 +338,9 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("relationship_owner_id", sa.Uuid(), nullable=True),
+        sa.Column("contact_interval_days", sa.Integer(), nullable=True),
+        sa.Column("renewal_date", sa.Date(), nullable=True),
         sa.Column(
             "search_text",
             sa.Text(),
@@ -332,6 +356,9 @@ def upgrade() -> None:
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
+            ["relationship_owner_id"], ["users.id"], name=op.f("fk_partners_relationship_owner_id")
+        ),
+        sa.ForeignKeyConstraint(
             ["workspace_id"],
             ["workspaces.id"],
             name=op.f("fk_partners_workspace_id"),
@@ -344,6 +371,44 @@ def upgrade() -> None:
         "partners",
         ["workspace_id", "name", "id"],
         unique=False,
+    )
+    op.create_table(
+        "contact_logs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("partner_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("call", "email", "meeting", name="contactlogkind"), nullable=False
+        ),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_contact_logs_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["partner_id"],
+            ["partners.id"],
+            name=op.f("fk_contact_logs_partner_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_contact_logs_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_contact_logs")),
+    )
+    op.create_index(
+        op.f("ix_contact_logs_partner_id_occurred_at"),
+        "contact_logs",
+        ["partner_id", "occurred_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_contact_logs_workspace_id"), "contact_logs", ["workspace_id"], unique=False
     )
     op.create_table(
         "invites",
@@ -391,6 +456,14 @@ def upgrade() -> None:
         sa.Column("partner_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(collation="und-x-icu"), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("role", sa.Text(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("create_search_text(ARRAY[name, email, role, phone])", persisted=True),
+            nullable=False,
+        ),
         sa.Column("user_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -512,6 +585,18 @@ def upgrade() -> None:
         sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("location", sa.Text(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("create_search_text(ARRAY[title, location])", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "trigram_text",
+            sa.Text(),
+            sa.Computed("create_trigram_text(ARRAY[title, location])", persisted=True),
+            nullable=False,
+        ),
         sa.Column("call_room", sa.Text(), nullable=True),
         sa.Column("reminder_minutes", sa.Integer(), nullable=True),
         sa.Column("reminder_due_at", sa.DateTime(timezone=True), nullable=True),
@@ -548,6 +633,15 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_events_trigram_text"),
+        "events",
+        ["trigram_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"trigram_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_index(
         op.f("ix_events_workspace_id_ends_at"),
         "events",
         ["workspace_id", "ends_at"],
@@ -579,6 +673,7 @@ def upgrade() -> None:
         "project_guest_records",
         sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["project_id"],
             ["projects.id"],
@@ -731,6 +826,18 @@ def upgrade() -> None:
         sa.Column("event_id", sa.Uuid(), nullable=True),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("create_search_text(ARRAY[title, body])", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "trigram_text",
+            sa.Text(),
+            sa.Computed("create_trigram_text(ARRAY[title, body])", persisted=True),
+            nullable=False,
+        ),
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("author_has_access", sa.Boolean(), nullable=False),
         sa.Column("visibility", sa.Enum("shared", "staff_only", name="visibility"), nullable=False),
@@ -768,6 +875,15 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_meeting_notes_trigram_text"),
+        "meeting_notes",
+        ["trigram_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"trigram_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_index(
         op.f("ix_meeting_notes_workspace_id_updated_at_id"),
         "meeting_notes",
         ["workspace_id", "updated_at", "id"],
@@ -782,6 +898,18 @@ def upgrade() -> None:
         sa.Column("sequence", sa.Integer(), nullable=False),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("create_search_text(ARRAY[body])", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "trigram_text",
+            sa.Text(),
+            sa.Computed("create_trigram_text(ARRAY[body])", persisted=True),
+            nullable=False,
+        ),
         sa.Column("mentioned_user_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("quoted_message_id", sa.Uuid(), nullable=True),
         sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
@@ -808,13 +936,33 @@ def upgrade() -> None:
         sa.UniqueConstraint("channel_id", "sequence", name=op.f("uq_messages_channel_id_sequence")),
     )
     op.create_index(
+        op.f("ix_messages_author_id_created_at"),
+        "messages",
+        ["author_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_messages_quoted_message_id"),
         "messages",
         ["quoted_message_id"],
         unique=False,
         postgresql_where=sa.text("quoted_message_id IS NOT NULL"),
     )
-    op.create_index(op.f("ix_messages_workspace_id"), "messages", ["workspace_id"], unique=False)
+    op.create_index(
+        op.f("ix_messages_trigram_text"),
+        "messages",
+        ["trigram_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"trigram_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_index(
+        op.f("ix_messages_workspace_id_created_at_id"),
+        "messages",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "files",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -825,6 +973,18 @@ def upgrade() -> None:
         sa.Column("attachment_index", sa.Integer(), nullable=True),
         sa.Column("uploader_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("create_search_text(ARRAY[name])", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "trigram_text",
+            sa.Text(),
+            sa.Computed("create_trigram_text(ARRAY[name])", persisted=True),
+            nullable=False,
+        ),
         sa.Column("mime_type", sa.Text(), nullable=False),
         sa.Column("size_bytes", sa.Integer(), nullable=False),
         sa.Column(
@@ -876,13 +1036,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_files_trigram_text"),
+        "files",
+        ["trigram_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"trigram_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_index(
         op.f("ix_files_upload_started_at"),
         "files",
         ["upload_started_at"],
         unique=False,
         postgresql_where=sa.text("message_id IS NULL"),
     )
-    op.create_index(op.f("ix_files_workspace_id"), "files", ["workspace_id"], unique=False)
+    op.create_index(
+        op.f("ix_files_workspace_id_created_at_id"),
+        "files",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "message_reactions",
         sa.Column("message_id", sa.Uuid(), nullable=False),
@@ -925,6 +1099,18 @@ def upgrade() -> None:
         sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("create_search_text(ARRAY[title, description])", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "trigram_text",
+            sa.Text(),
+            sa.Computed("create_trigram_text(ARRAY[title, description])", persisted=True),
+            nullable=False,
+        ),
         sa.Column("assignee_id", sa.Uuid(), nullable=True),
         sa.Column("creator_id", sa.Uuid(), nullable=False),
         sa.Column("due_date", sa.Date(), nullable=True),
@@ -1010,4 +1196,63 @@ def upgrade() -> None:
         ["source_note_id"],
         unique=False,
         postgresql_where=sa.text("source_note_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_tasks_trigram_text"),
+        "tasks",
+        ["trigram_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"trigram_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_index(
+        op.f("ix_tasks_workspace_id_created_at_id"),
+        "tasks",
+        ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "task_comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("task_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("mentioned_user_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("visibility", sa.Enum("shared", "staff_only", name="visibility"), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_task_comments_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_task_comments_project_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["tasks.id"], name=op.f("fk_task_comments_task_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_task_comments_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_task_comments")),
+    )
+    op.create_index(
+        op.f("ix_task_comments_project_id"), "task_comments", ["project_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_task_comments_task_id_created_at_id"),
+        "task_comments",
+        ["task_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_task_comments_workspace_id"), "task_comments", ["workspace_id"], unique=False
     )

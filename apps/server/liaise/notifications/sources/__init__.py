@@ -6,10 +6,14 @@ through `select_source_content`.
 
 from sqlalchemy import union_all
 
+from liaise.notifications.sources.comments import select_comment_content
 from liaise.notifications.sources.events import select_event_content
 from liaise.notifications.sources.messages import select_message_content
 from liaise.notifications.sources.tasks import select_task_content
 
 READABLE_SOURCE = union_all(
-    select_event_content(), select_message_content(), select_task_content()
+    select_comment_content(),
+    select_event_content(),
+    select_message_content(),
+    select_task_content(),
 ).lateral("source")

@@ -29,6 +29,24 @@ export const fieldConstraints = {
       "maxLength": 120
     }
   },
+  "CommentCreate": {
+    "body": {
+      "minLength": 1,
+      "maxLength": 4000
+    },
+    "mentionedUserIds": {
+      "maxItems": 1000
+    }
+  },
+  "CommentUpdate": {
+    "body": {
+      "minLength": 1,
+      "maxLength": 4000
+    },
+    "mentionedUserIds": {
+      "maxItems": 1000
+    }
+  },
   "ContactCreate": {
     "name": {
       "minLength": 1,
@@ -36,6 +54,21 @@ export const fieldConstraints = {
     },
     "email": {
       "format": "email"
+    },
+    "role": {
+      "minLength": 1,
+      "maxLength": 120,
+      "isNullable": true
+    },
+    "phone": {
+      "minLength": 1,
+      "maxLength": 40,
+      "isNullable": true
+    }
+  },
+  "ContactLogCreate": {
+    "summary": {
+      "maxLength": 10000
     }
   },
   "ContactUpdate": {
@@ -45,6 +78,16 @@ export const fieldConstraints = {
     },
     "email": {
       "format": "email"
+    },
+    "role": {
+      "minLength": 1,
+      "maxLength": 120,
+      "isNullable": true
+    },
+    "phone": {
+      "minLength": 1,
+      "maxLength": 40,
+      "isNullable": true
     }
   },
   "CustomGroupCreate": {
