@@ -6,6 +6,9 @@ from typing import Any
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.access.audiences import GROUP_STATEMENTS, list_group_user_ids
+from liaise.calls.delivery import deliver_worker_event, recheck_call_access
+from liaise.calls.publishing import WORKER_EVENT_TYPE, WorkerEvent
+from liaise.calls.sessions import CallRegistry
 from liaise.channels.typing_indicators import load_typing_indicators
 from liaise.core.schemas import ApiModel
 from liaise.messages.reading import load_event_messages
@@ -37,15 +40,23 @@ async def resolve_audience(
 
 
 async def deliver_event(
-    session: AsyncSession, registry: ConnectionRegistry, event: RealtimeEvent
+    session: AsyncSession,
+    registry: ConnectionRegistry,
+    call_registry: CallRegistry,
+    event: RealtimeEvent,
 ) -> None:
+    if event.type == WORKER_EVENT_TYPE:
+        await deliver_worker_event(session, call_registry, WorkerEvent.model_validate(event.data))
+        return
     # The data is loaded first, so it is never newer than the audience that receives it.
     load_frames = FRAME_LOADERS.get(event.type)
     items = await load_frames(session, event.data) if load_frames else [event.data]
     frames = [encode_frame(event.type, item) for item in items]
-    for connection in await resolve_audience(session, registry, event.audience):
+    connections = await resolve_audience(session, registry, event.audience)
+    for connection in connections:
         if event.type == "auth_session.revoked":
             connection.request_close(CloseCode.UNAUTHORIZED)
             continue
         for frame in frames:
             connection.enqueue_frame(frame)
+    await recheck_call_access(session, call_registry, event, connections)

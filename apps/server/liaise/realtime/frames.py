@@ -5,6 +5,7 @@ from typing import Annotated, Literal
 from fastapi import APIRouter
 from pydantic import Field, RootModel
 
+from liaise.calls.frames import ClientCallFrame, ServerCallFrame
 from liaise.channels.schemas import ReadState, TypingIndicator, TypingRequest
 from liaise.core.error_handlers import ErrorResponse
 from liaise.core.schemas import ApiModel, RequestModel
@@ -28,7 +29,12 @@ class TypingRequestFrame(RequestModel):
 
 
 class ClientFrame(
-    RootModel[Annotated[AuthFrame | PingFrame | TypingRequestFrame, Field(discriminator="type")]]
+    RootModel[
+        Annotated[
+            AuthFrame | PingFrame | TypingRequestFrame | ClientCallFrame,
+            Field(discriminator="type"),
+        ]
+    ]
 ):
     pass
 
@@ -100,6 +106,7 @@ class ServerFrame(
         | AccessChangedFrame
         | NotificationFrame
         | NotificationReadFrame
+        | ServerCallFrame
     ]
 ):
     pass

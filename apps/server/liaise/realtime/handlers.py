@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from fastapi import WebSocket
 from pydantic import BaseModel, ValidationError
 
+from liaise.calls.signalling import handle_call_frame
 from liaise.channels.typing_indicators import publish_typing
 from liaise.core.database import get_session_factory
 from liaise.core.error_handlers import ErrorResponse
@@ -37,9 +38,19 @@ async def handle_typing(websocket: WebSocket, connection: Connection, text: str)
         await publish_typing(session, connection.identity.user_id, frame.data.channel_id)
 
 
+async def handle_call(websocket: WebSocket, connection: Connection, text: str) -> None:
+    await handle_call_frame(websocket.app.state.call_registry, connection, text)
+
+
 FRAME_HANDLERS = {
     "ping": FrameHandler(handle_ping),
     "typing": FrameHandler(handle_typing, min_interval_seconds=2),
+    "call.join": FrameHandler(handle_call),
+    "call.leave": FrameHandler(handle_call),
+    "call.state": FrameHandler(handle_call),
+    "call.description": FrameHandler(handle_call),
+    "call.candidate": FrameHandler(handle_call),
+    "call.subscribe_video": FrameHandler(handle_call),
 }
 
 

@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager
 
 import asyncpg
 
+from liaise.calls.sessions import CallRegistry
 from liaise.core.database import CONNECT_TIMEOUT_SECONDS, SessionFactory
 from liaise.realtime.connections import ConnectionRegistry
 from liaise.realtime.delivery import deliver_event
@@ -21,7 +22,10 @@ MAX_PENDING_EVENTS = 10_000
 
 
 async def deliver_events(
-    payloads: asyncio.Queue[str], session_factory: SessionFactory, registry: ConnectionRegistry
+    payloads: asyncio.Queue[str],
+    session_factory: SessionFactory,
+    registry: ConnectionRegistry,
+    call_registry: CallRegistry,
 ) -> None:
     """Deliver one event at a time, which keeps frames in commit order."""
     while True:
@@ -30,7 +34,8 @@ async def deliver_events(
             raise OverflowError(f"More than {MAX_PENDING_EVENTS} events are waiting for delivery.")
         if registry.connections_by_user_id:
             async with session_factory() as session:
-                await deliver_event(session, registry, RealtimeEvent.model_validate_json(payload))
+                event = RealtimeEvent.model_validate_json(payload)
+                await deliver_event(session, registry, call_registry, event)
 
 
 async def monitor_connection(connection: asyncpg.Connection) -> None:
@@ -47,7 +52,10 @@ async def monitor_connection(connection: asyncpg.Connection) -> None:
 
 
 async def listen_until_failure(
-    database_url: str, session_factory: SessionFactory, registry: ConnectionRegistry
+    database_url: str,
+    session_factory: SessionFactory,
+    registry: ConnectionRegistry,
+    call_registry: CallRegistry,
 ) -> None:
     connection = await asyncpg.connect(
         database_url,
@@ -62,7 +70,7 @@ async def listen_until_failure(
         )
         registry.listening_event.set()
         async with asyncio.TaskGroup() as tasks:
-            tasks.create_task(deliver_events(payloads, session_factory, registry))
+            tasks.create_task(deliver_events(payloads, session_factory, registry, call_registry))
             tasks.create_task(monitor_connection(connection))
     finally:
         # Events are lost from here on, so every client must reconnect and catch up.
@@ -73,12 +81,15 @@ async def listen_until_failure(
 
 @asynccontextmanager
 async def run_listener(
-    database_url: str, session_factory: SessionFactory, registry: ConnectionRegistry
+    database_url: str,
+    session_factory: SessionFactory,
+    registry: ConnectionRegistry,
+    call_registry: CallRegistry,
 ) -> AsyncIterator[None]:
     async def listen_forever() -> None:
         while True:
             try:
-                await listen_until_failure(database_url, session_factory, registry)
+                await listen_until_failure(database_url, session_factory, registry, call_registry)
             except Exception:
                 logger.exception("The listener failed. Retrying in %s s.", RECONNECT_DELAY_SECONDS)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)

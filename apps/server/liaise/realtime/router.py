@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.access.authentication import Identity, InvalidTokenError, authenticate_token
 from liaise.access.workspaces import select_readable_workspaces
+from liaise.calls.signalling import leave_call
 from liaise.core.database import AppSessionFactory
 from liaise.core.settings import AppSettings
 from liaise.realtime.connections import CloseCode, Connection, ConnectionRegistry, encode_frame
@@ -89,7 +90,10 @@ async def run_connection(
                 ready = await load_ready_state(session, identity)
         except (ValidationError, InvalidTokenError):
             return CloseCode.UNAUTHORIZED
-        return await exchange_frames(websocket, connection, ready)
+        try:
+            return await exchange_frames(websocket, connection, ready)
+        finally:
+            await leave_call(websocket.app.state.call_registry, connection, is_disconnect=True)
 
 
 @router.websocket("/ws")
