@@ -45,6 +45,13 @@ defineTour('calls', async ({ open, capture }) => {
 defineTour('calls of the demo workspace', async ({ open, capture }) => {
   const app = await open({ role: 'owner' })
   await capture(app, 'calls-home')
+  await app.openTab('Calendar')
+  await app.press(/Weekly launch check-in/)
+  await capture(app, 'calls-event')
+  await app.press('Edit event')
+  await capture(app, 'calls-event-form')
+  await app.press('Back')
+  await app.press('Back')
   await openChannel(app, 'Spring retail launch')
   await capture(app, 'calls-history')
 })

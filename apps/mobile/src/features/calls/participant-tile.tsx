@@ -55,11 +55,16 @@ export function ParticipantTile({ participant, frame, isVisible, isFrontCamera }
         ) : (
           <Avatar
             person={person ?? { displayName: name, avatarUrl: null }}
-            size={frame.width < 0.5 ? 'md' : 'lg'}
+            size={frame.height < 0.5 ? 'md' : 'lg'}
           />
         )}
         {statusText && (
-          <Text variant="micro" color={peerStatus === 'failed' ? 'danger' : 'muted'} {...textProps}>
+          <Text
+            variant="micro"
+            color={peerStatus === 'failed' ? 'danger' : 'muted'}
+            style={styles.status}
+            {...textProps}
+          >
             {statusText}
           </Text>
         )}
@@ -72,7 +77,7 @@ export function ParticipantTile({ participant, frame, isVisible, isFrontCamera }
               style={styles.name}
               {...textProps}
             >
-              {name}
+              {frame.width < 0.5 ? name.split(' ')[0] : name}
             </Text>
           </View>
         </View>
@@ -88,13 +93,13 @@ const useStyles = createStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
     overflow: 'hidden',
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
   outline: { borderRadius: radius.card, borderWidth: size.hairline, borderColor: colors.border },
   speaking: { borderWidth: size.underline, borderColor: colors.primary },
+  status: { position: 'absolute', top: spacing.xs },
   footer: {
     position: 'absolute',
     left: spacing.tight,
