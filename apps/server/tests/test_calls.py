@@ -1,9 +1,12 @@
 import asyncio
-from datetime import timedelta
+import json
+import os
+import signal
 
 import pytest
 from sqlalchemy import func, select
 
+from dev.worker_clients import start_workers
 from liaise.calls.jobs import expire_call_rows, renew_call_heartbeats
 from liaise.calls.models import CallSignal
 from tests.support.actor import get_field_errors, list_values
@@ -215,11 +218,26 @@ async def test_call_is_not_resumed_beside_a_newer_one(app, owner, channel_id, di
     assert await get_join_error(app, owner, disconnected_call) == "call_ended"
 
 
-async def test_call_ends_when_heartbeats_stop(session_factory, owner, call, pair):
+async def test_timed_out_participant_is_told_to_rejoin(session_factory, pair):
+    with freeze_time(get_time_in(1)):
+        await expire_call_rows(session_factory)
+    assert (await receive_data(pair[0], "call.error"))["code"] == "call_interrupted"
+
+
+async def test_call_ends_after_its_worker_is_killed(settings, session_factory, owner, channel_id):
+    async with start_workers(settings, 1) as [worker]:
+        websocket = await worker.connect_socket(owner.token)
+        call = await start_call(owner, channel_id)
+        await websocket.send(json.dumps({"type": "call.join", "data": {"callId": call["id"]}}))
+        async with asyncio.timeout(30):
+            while json.loads(await websocket.recv())["type"] != "call.joined":
+                continue
+        os.kill(worker.process_id, signal.SIGKILL)
+        await websocket.wait_closed()
+    assert (await read_call(owner, call))["endedAt"] is None
     with freeze_time(get_time_in(1)):
         await expire_call_rows(session_factory)
     assert (await read_call(owner, call))["endedAt"]
-    assert (await receive_data(pair[0], "call.error"))["code"] == "call_interrupted"
 
 
 async def test_heartbeat_keeps_participants(app, session_factory, owner, call, pair):
@@ -238,7 +256,7 @@ async def test_call_that_nobody_joins_ends_with_no_length(session_factory, owner
 async def test_old_signals_are_deleted(session_factory, pair):
     await send_and_wait(pair[1], "call.candidate", peerId=pair[0].participant_id, candidate="c")
     await receive_data(pair[0], "call.candidate")
-    with freeze_time(get_time_in(0) + timedelta(seconds=30)):
+    with freeze_time(get_time_in(1)):
         await expire_call_rows(session_factory)
     async with session_factory() as session:
         assert await session.scalar(select(func.count(CallSignal.id))) == 0
