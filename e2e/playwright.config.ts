@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test'
 import { findChromium, previewUrl, serverUrls } from './support/environment'
+import { FAKE_MEDIA_ARGUMENTS } from './support/fake-media'
 
 const serverPorts = serverUrls.map((url) => new URL(url).port).join(' ')
 const serverModule = process.env.LIAISE_E2E_SERVER ?? 'dev.temporary_server'
@@ -19,7 +20,7 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: FAKE_MEDIA_ARGUMENTS },
   },
   projects: [
     { name: 'tests', testDir: 'tests' },

@@ -10,6 +10,9 @@ from pydantic.alias_generators import to_camel
 
 from liaise.accounts.router import router as accounts_router
 from liaise.avatars.router import router as avatars_router
+from liaise.calls.mesh import MeshRouter
+from liaise.calls.router import router as calls_router
+from liaise.calls.sessions import CallRegistry
 from liaise.channels.router import router as channels_router
 from liaise.comments.router import router as comments_router
 from liaise.core.body_limit import BodyLimitMiddleware
@@ -56,6 +59,7 @@ ROUTERS = (
     notifications_router,
     events_router,
     notes_router,
+    calls_router,
     files_router,
     avatars_router,
     people_router,
@@ -90,7 +94,9 @@ def create_app(
     engine = create_engine(settings.database_url)
     session_factory = create_session_factory(engine)
     connection_registry = ConnectionRegistry()
-    jobs = list_jobs(settings, session_factory, push_sender or WebSocketPushSender(session_factory))
+    call_registry = CallRegistry(session_factory, MeshRouter)
+    push_sender = push_sender or WebSocketPushSender(session_factory)
+    jobs = list_jobs(settings, session_factory, push_sender, call_registry)
 
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
@@ -98,7 +104,9 @@ def create_app(
         # A full collection of the objects from startup would pause every socket for about 80 ms.
         gc.freeze()
         async with (
-            run_listener(settings.database_url, session_factory, connection_registry),
+            run_listener(
+                settings.database_url, session_factory, connection_registry, call_registry
+            ),
             run_scheduler(jobs if run_jobs else []),
         ):
             yield
@@ -120,6 +128,7 @@ def create_app(
     app.state.engine = engine
     app.state.session_factory = session_factory
     app.state.connection_registry = connection_registry
+    app.state.call_registry = call_registry
     app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:

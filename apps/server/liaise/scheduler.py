@@ -9,6 +9,8 @@ from functools import partial
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from liaise.calls.jobs import HEARTBEAT_INTERVAL, expire_call_rows, renew_call_heartbeats
+from liaise.calls.sessions import CallRegistry
 from liaise.core.clock import get_current_time
 from liaise.core.database import SessionFactory
 from liaise.core.settings import Settings
@@ -34,11 +36,16 @@ class Job:
 
 
 def list_jobs(
-    settings: Settings, session_factory: SessionFactory, push_sender: PushSender
+    settings: Settings,
+    session_factory: SessionFactory,
+    push_sender: PushSender,
+    call_registry: CallRegistry,
 ) -> list[Job]:
     return [
         Job(timedelta(seconds=1), partial(push_notifications, session_factory, push_sender)),
         Job(timedelta(seconds=5), partial(create_due_reminders, session_factory)),
+        Job(HEARTBEAT_INTERVAL, partial(renew_call_heartbeats, call_registry)),
+        Job(HEARTBEAT_INTERVAL, partial(expire_call_rows, session_factory)),
         Job(timedelta(minutes=5), partial(notify_tasks_due_today, session_factory)),
         Job(timedelta(hours=1), partial(delete_old_notifications, session_factory)),
         Job(timedelta(hours=1), partial(delete_expired_counters, session_factory)),

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { getAdapter } from 'axios'
 import type { NetworkMonitor, Services } from '../../src/services/types'
+import { calls } from './calls'
 import { BrowserDateTimePicker } from './date-time-picker'
 import { BrowserVideoPlayer, browserFiles } from './files'
 import { incomingLinks, shareText } from './links'
@@ -25,6 +26,7 @@ export const previewServices: Services = {
     new URLSearchParams(location.search).get('server') ??
     `http://${location.hostname}:${DEV_SERVER_PORT}`,
   deviceName: 'Browser preview',
+  calls,
   httpAdapter: getAdapter('xhr'),
   createSocket: (url) => new WebSocket(url),
   secretStorage: AsyncStorage,

@@ -34,6 +34,7 @@ export const buildEvent = defineBuilder<Schemas['EventResponse']>(() => ({
 }))
 
 export const buildNote = defineBuilder<Schemas['NoteResponse']>(() => ({
+  callId: null,
   id: randomUUID(),
   workspaceId: WORKSPACE_ID,
   projectId: null,

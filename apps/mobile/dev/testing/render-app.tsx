@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { App } from '../../src/app'
 import type { Services } from '../../src/services/types'
 import { createApi } from './create-api'
+import { FakeCalls } from './fake-calls'
 import { createFakeFiles } from './fake-files'
 import { FakeIncomingLinks } from './fake-links'
 import { FakeNotifications } from './fake-notifications'
@@ -35,6 +36,7 @@ export async function renderApp({ api = createApi(), isSignedIn = true, services
   const fakeServices: Services = {
     defaultServerUrl: SERVER_URL,
     deviceName: 'Test phone',
+    calls: new FakeCalls(),
     httpAdapter: api.adapter,
     createSocket: createSocketFactory(sockets),
     secretStorage: AsyncStorage,

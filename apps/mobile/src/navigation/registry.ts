@@ -3,6 +3,8 @@
 import { authScreens } from '../features/auth/routes'
 import { eventOperations } from '../features/calendar/operations'
 import { calendarScreens } from '../features/calendar/routes'
+import { startCalls } from '../features/calls/process'
+import { callScreens } from '../features/calls/routes'
 import { chatOperations } from '../features/chat/operations'
 import { startChat } from '../features/chat/process'
 import { chatScreens } from '../features/chat/routes'
@@ -46,6 +48,7 @@ export const WORKSPACE_SCREENS: Screens = {
   ...ACCOUNT_SCREENS,
   ...inviteScreens,
   ...settingsScreens,
+  ...callScreens,
   ...partnerScreens,
   ...projectScreens,
   ...taskScreens,
@@ -75,4 +78,5 @@ export const ACCOUNT_PROCESSES: AccountProcess[] = [
   startFileTransfers,
   startNotifications,
   startNoteCompaction,
+  startCalls,
 ]

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { hide as hideSplashScreen } from 'expo-splash-screen'
 import { type ComponentType, type ReactNode, useEffect, useState } from 'react'
 import { ConfirmationSheet, MenuSheet } from '../components'
+import { CallBarInset, CallOverlay } from '../features/calls/call-overlay'
 import { InviteLinkHandler } from '../features/invites/invite-link-handler'
 import type { Screens } from '../lib/navigation'
 import { closeOverlays } from '../stores/overlays'
@@ -33,11 +34,14 @@ export function StackNavigator({ screens, children }: Props) {
   return (
     <NavigationContainer theme={theme} onReady={handleReady} documentTitle={{ enabled: false }}>
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {Object.entries(screens).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component as ComponentType} />
-          ))}
-        </Stack.Navigator>
+        <CallBarInset>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {Object.entries(screens).map(([name, component]) => (
+              <Stack.Screen key={name} name={name} component={component as ComponentType} />
+            ))}
+          </Stack.Navigator>
+        </CallBarInset>
+        {isReady && <CallOverlay />}
         {isReady && children}
         {isReady && <InviteLinkHandler />}
         <MenuSheet />

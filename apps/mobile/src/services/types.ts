@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios'
 import type { ComponentType } from 'react'
+import type { CallServices } from './calls/types'
 import type { FileService, VideoPlayerProps } from './files'
 import type { IncomingLinks, ShareText } from './links'
 import type { NotificationService } from './notifications'
@@ -41,5 +42,6 @@ export type Services = {
   files: FileService
   VideoPlayer: ComponentType<VideoPlayerProps>
   notifications: NotificationService
+  calls: CallServices
   DateTimePicker: ComponentType<DateTimePickerProps>
 }

@@ -2,6 +2,7 @@
 
 from sqlalchemy import select
 
+from dev.seed.calls import seed_calls
 from dev.seed.channels import seed_channels
 from dev.seed.events import seed_events
 from dev.seed.files import seed_files
@@ -29,6 +30,7 @@ async def seed_database(settings: Settings) -> None:
             await seed_invites(session, settings, people, partner_ids, projects)
             await seed_files(session, settings.storage_directory, people, projects)
             await seed_channels(session, settings.storage_directory, people, projects)
+            await seed_calls(session, people, projects)
             event_ids = await seed_events(session, people, projects)
             await seed_notes(session, people, projects, event_ids)
             await seed_relationships(session, people, partner_ids)

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import Row, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from liaise.access.calls import select_readable_calls
 from liaise.access.events import select_readable_events
 from liaise.access.notes import (
     can_change_note_audience,
@@ -17,6 +18,7 @@ from liaise.access.notes import (
 from liaise.access.principal import Principal
 from liaise.access.projects import select_readable_projects
 from liaise.access.rows import get_row
+from liaise.calls.models import Call
 from liaise.core.errors import NotFoundError
 from liaise.core.pagination import Page, fetch_page
 from liaise.events.models import Event
@@ -82,7 +84,9 @@ def select_attendee_ids(note_id: UUID) -> Select[UUID]:
 
 async def get_note(session: AsyncSession, principal: Principal, note_id: UUID) -> NoteResponse:
     attendee_ids = func.array(select_attendee_ids(note_id).scalar_subquery()).label("attendee_ids")
-    statement = select_note_details(principal).add_columns(MeetingNote.body, attendee_ids)
+    calls = select_readable_calls(principal).where(Call.id == MeetingNote.call_id)
+    call_id = calls.with_only_columns(Call.id).label("readable_call_id")
+    statement = select_note_details(principal).add_columns(MeetingNote.body, attendee_ids, call_id)
     row = (await session.execute(statement.where(MeetingNote.id == note_id))).first()
     if row is None:
         raise NotFoundError(MeetingNote, note_id)
@@ -92,6 +96,7 @@ async def get_note(session: AsyncSession, principal: Principal, note_id: UUID) -
     return NoteResponse(
         **get_list_fields(principal, row, people),
         body=row.body,
+        call_id=row.readable_call_id,
         attendees=attendees,
         attendee_ids=[person.user_id for person in attendees],
     )

@@ -27,6 +27,9 @@ class MeetingNote(WorkspaceEntity):
     event_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("events.id", ondelete="SET NULL"), index=True
     )
+    call_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("calls.id", ondelete="SET NULL"), index=True
+    )
     title: Mapped[str]
     body: Mapped[str] = mapped_column(deferred=True, deferred_raiseload=True)
     search_text: Mapped[str] = create_search_column("ARRAY[title, body]")

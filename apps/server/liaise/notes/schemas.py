@@ -22,6 +22,7 @@ class NoteCreate(CreateModel):
     body: NoteBody = ""
     project_id: UUID | None = None
     event_id: UUID | None = None
+    call_id: UUID | None = None
     attendee_ids: Ids = []
     visibility: Visibility | None = None
     """Defaults to staff_only for staff and to shared for a guest."""
@@ -74,6 +75,8 @@ class NoteListItem(ApiModel):
 
 class NoteResponse(NoteListItem):
     body: str
+    call_id: UUID | None
+    """Null if the caller may not read the linked call."""
     attendees: list[Person]
     """Those whom the caller may know."""
     attendee_ids: list[UUID]

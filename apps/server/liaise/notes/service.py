@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from liaise.access.calls import select_readable_calls
 from liaise.access.events import select_readable_events
 from liaise.access.notes import (
     can_change_note_audience,
@@ -15,6 +16,7 @@ from liaise.access.notes import (
 from liaise.access.principal import Principal, require_permission
 from liaise.access.projects import resolve_moved_visibility, resolve_visibility
 from liaise.access.rows import get_referenced_rows
+from liaise.calls.models import Call
 from liaise.core.clock import get_current_time
 from liaise.core.errors import ConflictError
 from liaise.core.models import Visibility, apply_changes
@@ -89,6 +91,10 @@ async def create_note(
         visibility=resolve_visibility(principal, project, body.visibility or default_visibility),
     )
     await link_event(session, principal, note, body.event_id)
+    if body.call_id is not None:
+        calls = select_readable_calls(principal).with_for_update(of=Call, read=True, key_share=True)
+        await get_referenced_rows(session, calls, [body.call_id], "call_id")
+        note.call_id = body.call_id
     session.add(note)
     await replace_attendees(session, principal, note, body.attendee_ids)
     await publish_note_change(session, note)

@@ -24,6 +24,7 @@ import { openLink } from '../../lib/links'
 import { type ScreenProps, useAppNavigation } from '../../lib/navigation'
 import { requestConfirmation, showErrorToast, showToast } from '../../stores/overlays'
 import { spacing } from '../../theme'
+import { EventCallRow } from '../calls/event-calls'
 import { EventNotes } from '../notes/note-lists'
 import { type CalendarEvent, isAttending } from './event'
 import { EventAttendees } from './event-attendees'
@@ -54,6 +55,7 @@ function EventFacts({ event }: { event: CalendarEvent }) {
   const isReminded = reminderMinutes !== null && isAttending(event)
   return (
     <RowGroup>
+      {event.callRoom ? <EventCallRow event={event} canStart={event.canFollow} /> : null}
       {event.location ? <LocationRow event={event} /> : null}
       {projectId && (
         <Row

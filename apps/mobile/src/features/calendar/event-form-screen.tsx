@@ -8,6 +8,7 @@ import { useIsStaff } from '../../hooks/use-workspace'
 import { fieldConstraints } from '../../lib/api'
 import type { ScreenProps } from '../../lib/navigation'
 import { showMenu } from '../../stores/overlays'
+import { EventCallField } from '../calls/event-calls'
 import { useRequestPermission } from '../notifications/permission'
 import type { CalendarEvent } from './event'
 import { EventAudienceFields } from './event-audience-fields'
@@ -59,11 +60,9 @@ export function EventFormScreen({ route: { params }, navigation }: ScreenProps<'
       id,
       'projectId' in changes ? { ...changes, visibility: form.getValues('visibility') } : changes,
     )
-  const { startsAt, endsAt } = defaultValues
-  const saveEvent = useSaveRow(
-    { ...writer, update: updateEvent },
-    event && { ...event, startsAt, endsAt },
-  )
+  const { startsAt, endsAt, hasCall } = defaultValues
+  const initialEvent = event && { ...event, startsAt, endsAt, hasCall }
+  const saveEvent = useSaveRow({ ...writer, update: updateEvent }, initialEvent)
 
   /** The end moves with the start, unless it is not after the start as it was. */
   function changeStart(value: string) {
@@ -135,6 +134,11 @@ export function EventFormScreen({ route: { params }, navigation }: ScreenProps<'
         constraints={constraints.location}
         autoCapitalize="none"
         autoCorrect={false}
+      />
+      <Controller
+        control={control}
+        name="hasCall"
+        render={({ field }) => <EventCallField value={field.value} onChange={field.onChange} />}
       />
       <EventAudienceFields event={event} />
       <Controller

@@ -23,6 +23,7 @@ export type EventFormValues = Pick<
   'title' | 'startsAt' | 'endsAt' | 'projectId' | 'projectName' | 'reminderMinutes' | 'visibility'
 > & {
   location: string
+  hasCall: boolean
   inviteeIds: string[]
   invitees: Person[]
 }
@@ -58,6 +59,7 @@ export function getDefaultValues(
     projectId: event?.projectId ?? project?.id ?? null,
     projectName: event?.projectName ?? project?.name ?? null,
     location: event?.location ?? '',
+    hasCall: Boolean(event?.callRoom),
     inviteeIds: event?.inviteeIds ?? [],
     invitees: event?.invitees ?? [],
     reminderMinutes: event ? event.reminderMinutes : DEFAULT_REMINDER_MINUTES,
@@ -71,6 +73,7 @@ export function buildEventFields(values: EventFormValues): EventFields {
   return {
     title: title.trim(),
     location: location.trim() || null,
+    hasCall: values.hasCall,
     startsAt,
     endsAt,
     projectId,

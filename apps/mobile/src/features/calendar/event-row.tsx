@@ -23,7 +23,14 @@ export function RsvpBadge({ rsvp }: { rsvp: Rsvp }) {
   return <Badge label={t(`calendar.rsvps.${rsvp}`)} tone={RSVP_TONES[rsvp]} />
 }
 
-export function LocationTile({ location }: { location: string | null }) {
+export function LocationTile({
+  location,
+  hasCall,
+}: {
+  location: string | null
+  hasCall?: boolean
+}) {
+  if (hasCall) return <IconTile icon={Video} />
   if (!location) return <IconTile icon={CalendarDays} tone="info" />
   return isCallLink(location) ? (
     <IconTile icon={Video} />
@@ -49,9 +56,10 @@ type Props = {
   event: Schemas['EventSummary'] & Partial<CalendarEvent>
   /** In a list of one day, the row gives the event's times on that day. */
   day?: string
+  hasRsvp?: boolean
 }
 
-export function EventRow({ event, day }: Props) {
+export function EventRow({ event, day, hasRsvp = true }: Props) {
   const navigation = useAppNavigation()
   const { rsvp = 'none', syncState, location } = event
   return (
@@ -65,12 +73,12 @@ export function EventRow({ event, day }: Props) {
         day ? (
           <DayTimes lines={formatTimesOnDay(event, day)} />
         ) : (
-          <LocationTile location={location} />
+          <LocationTile location={location} hasCall={Boolean(event.callRoom)} />
         )
       }
       trailing={
         <View style={styles.badges}>
-          {rsvp !== 'none' && <RsvpBadge rsvp={rsvp} />}
+          {hasRsvp && rsvp !== 'none' && <RsvpBadge rsvp={rsvp} />}
           <SyncBadge state={syncState} />
         </View>
       }

@@ -3,14 +3,19 @@ import { useTranslation } from 'react-i18next'
 import { RowGroup, Section } from '../../components'
 import type { Schemas } from '../../lib/api'
 import { useAppNavigation } from '../../lib/navigation'
-import { hasEnded } from './event'
+import { JoinableRow } from '../calls/event-calls'
+import { type CalendarEvent, hasEnded } from './event'
 import { EventRow } from './event-row'
 import { useEvents } from './queries'
 
 const UP_NEXT_HOURS = 24
 const UP_NEXT_COUNT = 2
 
-type Props = { title: string; events: Schemas['EventSummary'][]; onSeeAll(): void }
+type Props = {
+  title: string
+  events: (Schemas['EventSummary'] & Partial<CalendarEvent>)[]
+  onSeeAll(): void
+}
 
 /** Renders nothing without events. */
 function EventSection({ title, events, onSeeAll }: Props) {
@@ -24,9 +29,15 @@ function EventSection({ title, events, onSeeAll }: Props) {
   return (
     <Section title={title} action={action}>
       <RowGroup>
-        {events.map((event) => (
-          <EventRow key={event.id} event={event} />
-        ))}
+        {events.map((event) =>
+          event.callRoom && event.canFollow ? (
+            <JoinableRow key={event.id} event={event}>
+              <EventRow event={event} hasRsvp={false} />
+            </JoinableRow>
+          ) : (
+            <EventRow key={event.id} event={event} />
+          ),
+        )}
       </RowGroup>
     </Section>
   )

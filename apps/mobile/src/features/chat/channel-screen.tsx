@@ -15,6 +15,7 @@ import {
 } from '../../components'
 import type { ScreenProps } from '../../lib/navigation'
 import { spacing } from '../../theme'
+import { CallHistory, ChannelCallButtons, useChannelCalls } from '../calls/channel-calls'
 import { GuestBanner, getChannelCaption, getChannelName } from './channel-format'
 import { type Channel, useChannel } from './channel-queries'
 import { Composer } from './composer'
@@ -44,6 +45,8 @@ function Conversation({ channel }: { channel: Channel }) {
   const isVisible = useChannelVisibility(channel.id)
   const messages = useChannelMessages(channel, isVisible && isAtEnd)
   const actions = useMessageActions(channel)
+  const oldestTime = messages.hasOlder ? messages.entries[0]?.message.createdAt : undefined
+  const calls = useChannelCalls(channel.id, oldestTime)
   const unreadCount = messages.entries.filter(
     ({ message }) =>
       message.sequence > channel.lastReadSequence &&
@@ -58,10 +61,13 @@ function Conversation({ channel }: { channel: Channel }) {
         <MessageList
           messages={messages}
           actions={actions}
+          calls={calls}
           isAtEnd={isAtEnd}
           onIsAtEndChange={setIsAtEnd}
           unreadCount={unreadCount}
         />
+      ) : calls.length > 0 && messages.query.data ? (
+        <CallHistory calls={calls} />
       ) : (
         <ScrollView contentContainerStyle={styles.fallback}>
           <QueryContent query={messages.query}>
@@ -110,6 +116,7 @@ export function ChannelScreen({ route, navigation }: ScreenProps<'Channel'>) {
           title={getChannelName(channel)}
           caption={getChannelCaption(channel)}
           titleAction={titleAction}
+          actions={<ChannelCallButtons channel={channel} />}
         />
       }
     >

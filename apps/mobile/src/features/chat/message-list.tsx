@@ -7,6 +7,8 @@ import { type NativeScrollEvent, StyleSheet, View } from 'react-native'
 import { Button, IconButton, Text } from '../../components'
 import { showToast } from '../../stores/overlays'
 import { size, spacing } from '../../theme'
+import { CallCards } from '../calls/channel-calls'
+import type { CallListItem } from '../calls/queries'
 import type { MessageEntry } from './list-entries'
 import type { Quote } from './message'
 import type { MessageActions } from './message-actions'
@@ -61,13 +63,15 @@ function HistoryStart({ messages }: { messages: ChannelMessages }) {
 type Props = {
   messages: ChannelMessages
   actions: MessageActions
+  calls: CallListItem[]
   isAtEnd: boolean
   onIsAtEndChange(isAtEnd: boolean): void
   /** The number of other people's messages that are below the viewport and unread. */
   unreadCount: number
 }
 
-export function MessageList({ messages, actions, isAtEnd, onIsAtEndChange, unreadCount }: Props) {
+export function MessageList(props: Props) {
+  const { messages, actions, calls, isAtEnd, onIsAtEndChange, unreadCount } = props
   const { entries, firstUnreadSequence = Number.POSITIVE_INFINITY } = messages
   const { t } = useTranslation()
   const listRef = useRef<FlashListRef<MessageEntry>>(null)
@@ -117,13 +121,21 @@ export function MessageList({ messages, actions, isAtEnd, onIsAtEndChange, unrea
         data={entries}
         keyExtractor={getEntryKey}
         getItemType={getEntryType}
-        renderItem={({ item }) => (
-          <MessageRow
-            {...item}
-            actions={actions}
-            isHighlighted={item.message.id === highlightedId}
-            onOpenQuote={scrollToQuote}
-          />
+        renderItem={({ item, index }) => (
+          <>
+            {index === 0 && <CallCards calls={calls} before={item.message.createdAt} />}
+            <MessageRow
+              {...item}
+              actions={actions}
+              isHighlighted={item.message.id === highlightedId}
+              onOpenQuote={scrollToQuote}
+            />
+            <CallCards
+              calls={calls}
+              after={item.message.createdAt}
+              before={entries[index + 1]?.message.createdAt}
+            />
+          </>
         )}
         maintainVisibleContentPosition={POSITION_OPTIONS}
         onStartReached={messages.loadOlder}

@@ -16,9 +16,13 @@ import { deleteNote } from './note-writer'
 import { useNoteEditor } from './use-note-editor'
 
 /** Without `noteId`, the editor starts a new note from the preset. */
-export type NoteEditorParams = NotePreset & { noteId?: string }
+export type NoteEditorParams = NotePreset & {
+  noteId?: string
+  /** The id of the new note. Opening the editor with it again continues that note. */
+  newNoteId?: string
+}
 
-function Editor({ noteId, ...preset }: NoteEditorParams) {
+function Editor({ noteId, newNoteId, ...preset }: NoteEditorParams) {
   const { t } = useTranslation()
   const navigation = useAppNavigation()
   const outbox = useOutbox()
@@ -28,7 +32,7 @@ function Editor({ noteId, ...preset }: NoteEditorParams) {
     author: useSelf(),
     visibility: useIsStaff() ? 'staff_only' : 'shared',
   } as const
-  const [id] = useState(() => noteId ?? randomUUID())
+  const [id] = useState(() => noteId ?? newNoteId ?? randomUUID())
   const editor = useNoteEditor(id, noteId ? undefined : buildBlankNote({ ...identity, id }, preset))
   const { note, status } = editor
   if (!note) return <FallbackScreen title={t('notes.title')} query={editor.query} />
@@ -76,5 +80,5 @@ function Editor({ noteId, ...preset }: NoteEditorParams) {
 
 export function NoteEditorScreen({ route: { params } }: ScreenProps<'NoteEditor'>) {
   // The key keeps one note's input from reaching another when the route's parameters change.
-  return <Editor key={params.noteId} {...params} />
+  return <Editor key={params.noteId ?? params.newNoteId} {...params} />
 }

@@ -15,6 +15,7 @@ export type NotePreset = {
   title?: string
   project?: { id: string; name: string }
   event?: { id: string; title: string }
+  callId?: string
   attendees?: Person[]
 }
 
@@ -41,7 +42,7 @@ export function buildAttendeeFields(attendees: Person[]): Pick<Note, 'attendees'
 
 export function buildBlankNote(
   identity: Pick<Note, 'id' | 'workspaceId' | 'authorId' | 'author' | 'visibility'>,
-  { title = '', project, event, attendees = [] }: NotePreset,
+  { title = '', project, event, callId, attendees = [] }: NotePreset,
 ): Note {
   const now = new Date().toISOString()
   return {
@@ -54,6 +55,7 @@ export function buildBlankNote(
     projectName: project?.name ?? null,
     eventId: event?.id ?? null,
     eventTitle: event?.title ?? null,
+    callId: callId ?? null,
     revision: UNSAVED_REVISION,
     createdAt: now,
     updatedAt: now,

@@ -40,7 +40,7 @@ export const createNoteOperation: OutboxOperation<Payload, SaveResult> = {
   send: ({ workspaceId, payload: { note } }) =>
     api.post('/workspaces/{id}/notes', {
       path: { id: workspaceId },
-      body: { ...getWritableFields(note), id: note.id },
+      body: { ...getWritableFields(note), id: note.id, callId: note.callId },
     }),
 }
 

@@ -1,5 +1,6 @@
 import auth from './auth.json'
 import calendar from './calendar.json'
+import calls from './calls.json'
 import chat from './chat.json'
 import common from './common.json'
 import errors from './errors.json'
@@ -18,6 +19,7 @@ import workspaces from './workspaces.json'
 
 export const en = {
   auth,
+  calls,
   chat,
   calendar,
   common,

@@ -44,6 +44,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("storage_key", name=op.f("pk_blobs")),
     )
     op.create_table(
+        "call_signals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("frame", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_call_signals")),
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
@@ -740,6 +747,64 @@ def upgrade() -> None:
         op.f("ix_project_partners_partner_id"), "project_partners", ["partner_id"], unique=False
     )
     op.create_table(
+        "calls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=True),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("room_name", sa.Text(), nullable=False),
+        sa.Column("mode", sa.Enum("audio", "video", name="callmode"), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("started_by", sa.Uuid(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resumable_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "num_nonnulls(channel_id, event_id) = 1", name=op.f("ck_calls_one_parent")
+        ),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["channels.id"], name=op.f("fk_calls_channel_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_calls_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["started_by"], ["users.id"], name=op.f("fk_calls_started_by")),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_calls_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calls")),
+    )
+    op.create_index(
+        op.f("ix_calls_channel_id_started_at_id"),
+        "calls",
+        ["channel_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_calls_event_id_started_at_id"),
+        "calls",
+        ["event_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_calls_workspace_id"), "calls", ["workspace_id"], unique=False)
+    op.create_index(
+        "uq_calls_active_channel",
+        "calls",
+        ["channel_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        "uq_calls_active_event",
+        "calls",
+        ["event_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_table(
         "channel_members",
         sa.Column("channel_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -819,77 +884,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_event_invitees_user_id"), "event_invitees", ["user_id"], unique=False)
     op.create_table(
-        "meeting_notes",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("workspace_id", sa.Uuid(), nullable=False),
-        sa.Column("project_id", sa.Uuid(), nullable=True),
-        sa.Column("event_id", sa.Uuid(), nullable=True),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("body", sa.Text(), nullable=False),
-        sa.Column(
-            "search_text",
-            sa.Text(),
-            sa.Computed("create_search_text(ARRAY[title, body])", persisted=True),
-            nullable=False,
-        ),
-        sa.Column(
-            "trigram_text",
-            sa.Text(),
-            sa.Computed("create_trigram_text(ARRAY[title, body])", persisted=True),
-            nullable=False,
-        ),
-        sa.Column("author_id", sa.Uuid(), nullable=False),
-        sa.Column("author_has_access", sa.Boolean(), nullable=False),
-        sa.Column("visibility", sa.Enum("shared", "staff_only", name="visibility"), nullable=False),
-        sa.Column("revision", sa.Integer(), nullable=False),
-        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["author_id"], ["users.id"], name=op.f("fk_meeting_notes_author_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["event_id"], ["events.id"], name=op.f("fk_meeting_notes_event_id"), ondelete="SET NULL"
-        ),
-        sa.ForeignKeyConstraint(
-            ["project_id"],
-            ["projects.id"],
-            name=op.f("fk_meeting_notes_project_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["workspace_id"],
-            ["workspaces.id"],
-            name=op.f("fk_meeting_notes_workspace_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_meeting_notes")),
-    )
-    op.create_index(
-        op.f("ix_meeting_notes_author_id"), "meeting_notes", ["author_id"], unique=False
-    )
-    op.create_index(op.f("ix_meeting_notes_event_id"), "meeting_notes", ["event_id"], unique=False)
-    op.create_index(
-        op.f("ix_meeting_notes_project_id_updated_at_id"),
-        "meeting_notes",
-        ["project_id", "updated_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_meeting_notes_trigram_text"),
-        "meeting_notes",
-        ["trigram_text"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"trigram_text": "gin_trgm_ops"},
-        postgresql_with={"gin_pending_list_limit": 256},
-    )
-    op.create_index(
-        op.f("ix_meeting_notes_workspace_id_updated_at_id"),
-        "meeting_notes",
-        ["workspace_id", "updated_at", "id"],
-        unique=False,
-    )
-    op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("workspace_id", sa.Uuid(), nullable=False),
@@ -962,6 +956,40 @@ def upgrade() -> None:
         "messages",
         ["workspace_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "call_attendees",
+        sa.Column("call_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_call_attendees_call_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_call_attendees_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("call_id", "user_id", name=op.f("pk_call_attendees")),
+    )
+    op.create_index(op.f("ix_call_attendees_user_id"), "call_attendees", ["user_id"], unique=False)
+    op.create_table(
+        "call_participants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("call_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.Column("is_camera_enabled", sa.Boolean(), nullable=False),
+        sa.Column("is_speaking", sa.Boolean(), nullable=False),
+        sa.Column("heartbeat_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_call_participants_call_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_call_participants_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_call_participants")),
+        sa.UniqueConstraint(
+            "call_id", "user_id", name=op.f("uq_call_participants_call_id_user_id")
+        ),
     )
     op.create_table(
         "files",
@@ -1055,6 +1083,82 @@ def upgrade() -> None:
         op.f("ix_files_workspace_id_created_at_id"),
         "files",
         ["workspace_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "meeting_notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("workspace_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("event_id", sa.Uuid(), nullable=True),
+        sa.Column("call_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("create_search_text(ARRAY[title, body])", persisted=True),
+            nullable=False,
+        ),
+        sa.Column(
+            "trigram_text",
+            sa.Text(),
+            sa.Computed("create_trigram_text(ARRAY[title, body])", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("author_has_access", sa.Boolean(), nullable=False),
+        sa.Column("visibility", sa.Enum("shared", "staff_only", name="visibility"), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_meeting_notes_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_meeting_notes_call_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_meeting_notes_event_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"],
+            ["projects.id"],
+            name=op.f("fk_meeting_notes_project_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["workspace_id"],
+            ["workspaces.id"],
+            name=op.f("fk_meeting_notes_workspace_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meeting_notes")),
+    )
+    op.create_index(
+        op.f("ix_meeting_notes_author_id"), "meeting_notes", ["author_id"], unique=False
+    )
+    op.create_index(op.f("ix_meeting_notes_call_id"), "meeting_notes", ["call_id"], unique=False)
+    op.create_index(op.f("ix_meeting_notes_event_id"), "meeting_notes", ["event_id"], unique=False)
+    op.create_index(
+        op.f("ix_meeting_notes_project_id_updated_at_id"),
+        "meeting_notes",
+        ["project_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_meeting_notes_trigram_text"),
+        "meeting_notes",
+        ["trigram_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"trigram_text": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 256},
+    )
+    op.create_index(
+        op.f("ix_meeting_notes_workspace_id_updated_at_id"),
+        "meeting_notes",
+        ["workspace_id", "updated_at", "id"],
         unique=False,
     )
     op.create_table(

@@ -401,6 +401,11 @@ export const fieldConstraints = {
       "maxLength": 10000
     }
   },
+  "VideoSubscription": {
+    "participantIds": {
+      "maxItems": 9
+    }
+  },
   "WorkspaceCreate": {
     "name": {
       "minLength": 2,

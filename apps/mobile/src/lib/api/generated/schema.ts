@@ -783,6 +783,71 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/channels/{id}/calls": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Channel Calls
+         * @description List newest first.
+         */
+        get: operations["listChannelCalls"];
+        put?: never;
+        /**
+         * Start Channel Call
+         * @description Start a call, or answer 200 with the active one. The frame `call.join` joins it.
+         */
+        post: operations["startChannelCall"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/events/{id}/calls": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Event Calls
+         * @description List newest first.
+         */
+        get: operations["listEventCalls"];
+        put?: never;
+        /**
+         * Start Event Call
+         * @description As for a channel. An event without `callRoom` answers 409 `event_has_no_call`.
+         */
+        post: operations["startEventCall"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/calls/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Call */
+        get: operations["getCall"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/projects/{id}/files": {
         parameters: {
             query?: never;
@@ -2069,6 +2134,305 @@ export interface components {
              */
             isCurrent: boolean;
         };
+        /** CallCandidateFrame */
+        CallCandidateFrame: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "call.candidate";
+            data: components["schemas"]["IceCandidate"];
+        };
+        /** CallChangeFrame */
+        CallChangeFrame: {
+            /**
+             * Type
+             * @enum {string}
+             */
+            type: "call.started" | "call.updated";
+            data: components["schemas"]["CallSummary"];
+        };
+        /** CallCreate */
+        CallCreate: {
+            /** @description Ignored if a call is already active. */
+            mode: components["schemas"]["CallMode"];
+        };
+        /** CallDescriptionFrame */
+        CallDescriptionFrame: {
+            /**
+             * Type
+             * @constant
+             */
+            type: "call.description";
+            data: components["schemas"]["RemoteDescription"];
+        };
+        /** CallDescriptionRequestFrame */
+        CallDescriptionRequestFrame: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "call.description";
+            data: components["schemas"]["SessionDescription"];
+        };
+        /** CallError */
+        CallError: {
+            /**
+             * Callid
+             * Format: uuid
+             */
+            callId: string;
+            /** Code */
+            code: string;
+            /** Message */
+            message: string;
+        };
+        /** CallErrorFrame */
+        CallErrorFrame: {
+            /**
+             * Type
+             * @constant
+             */
+            type: "call.error";
+            data: components["schemas"]["CallError"];
+        };
+        /** CallJoinFrame */
+        CallJoinFrame: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "call.join";
+            data: components["schemas"]["JoinRequest"];
+        };
+        /** CallJoinedFrame */
+        CallJoinedFrame: {
+            /**
+             * Type
+             * @constant
+             */
+            type: "call.joined";
+            data: components["schemas"]["JoinResult"];
+        };
+        /** CallLeaveFrame */
+        CallLeaveFrame: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "call.leave";
+        };
+        /** CallListItem */
+        CallListItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Workspaceid
+             * Format: uuid
+             */
+            workspaceId: string;
+            /** Channelid */
+            channelId: string | null;
+            /** Eventid */
+            eventId: string | null;
+            /** Roomname */
+            roomName: string;
+            mode: components["schemas"]["CallMode"];
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+            /** Endedat */
+            endedAt: string | null;
+            /**
+             * Startedby
+             * @description Null, as `starter` is, if the caller may not know that person.
+             */
+            startedBy: string | null;
+            starter: components["schemas"]["Person"] | null;
+            /**
+             * Participantcount
+             * @description The people who are in the call now.
+             */
+            participantCount: number;
+            /**
+             * Attendeecount
+             * @description The people who have been in the call at any time.
+             */
+            attendeeCount: number;
+        };
+        /**
+         * CallMode
+         * @enum {string}
+         */
+        CallMode: "audio" | "video";
+        /** CallParticipantsFrame */
+        CallParticipantsFrame: {
+            /**
+             * Type
+             * @constant
+             */
+            type: "call.participants";
+            data: components["schemas"]["ParticipantList"];
+        };
+        /** CallPeerCloseFrame */
+        CallPeerCloseFrame: {
+            /**
+             * Type
+             * @constant
+             */
+            type: "call.peer_close";
+            data: components["schemas"]["PeerReference"];
+        };
+        /** CallPeerOpenFrame */
+        CallPeerOpenFrame: {
+            /**
+             * Type
+             * @constant
+             */
+            type: "call.peer_open";
+            data: components["schemas"]["PeerOptions"];
+        };
+        /** CallResponse */
+        CallResponse: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Workspaceid
+             * Format: uuid
+             */
+            workspaceId: string;
+            /** Channelid */
+            channelId: string | null;
+            /** Eventid */
+            eventId: string | null;
+            /** Roomname */
+            roomName: string;
+            mode: components["schemas"]["CallMode"];
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+            /** Endedat */
+            endedAt: string | null;
+            /**
+             * Startedby
+             * @description Null, as `starter` is, if the caller may not know that person.
+             */
+            startedBy: string | null;
+            starter: components["schemas"]["Person"] | null;
+            /**
+             * Participantcount
+             * @description The people who are in the call now.
+             */
+            participantCount: number;
+            /**
+             * Attendeecount
+             * @description The people who have been in the call at any time.
+             */
+            attendeeCount: number;
+            /**
+             * Title
+             * @description The title of the event, or the name under which the caller sees the channel.
+             */
+            title: string;
+            /** Projectid */
+            projectId: string | null;
+            /** Projectname */
+            projectName: string | null;
+            /**
+             * Attendees
+             * @description The attendees whom the caller may know and who are still in the workspace.
+             */
+            attendees: components["schemas"]["Person"][];
+            /**
+             * Noteid
+             * @description The caller's own meeting note for this call.
+             */
+            noteId: string | null;
+            /**
+             * Isincoming
+             * @description Whether to prompt the caller to join.
+             *
+             *     The call is active, they have neither started nor joined it, and they have not muted its
+             *     channel, or they follow its event without having declined.
+             */
+            isIncoming: boolean;
+        };
+        /** CallSendVideoFrame */
+        CallSendVideoFrame: {
+            /**
+             * Type
+             * @constant
+             */
+            type: "call.send_video";
+            data: components["schemas"]["VideoRequest"];
+        };
+        /** CallStateFrame */
+        CallStateFrame: {
+            /**
+             * Type
+             * @constant
+             */
+            type: "call.state";
+            data: components["schemas"]["ParticipantState"];
+        };
+        /** CallStateRequestFrame */
+        CallStateRequestFrame: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "call.state";
+            data: components["schemas"]["MediaState"];
+        };
+        /** CallSubscriptionFrame */
+        CallSubscriptionFrame: {
+            /**
+             * @description discriminator enum property added by openapi-typescript
+             * @enum {string}
+             */
+            type: "call.subscribe_video";
+            data: components["schemas"]["VideoSubscription"];
+        };
+        /**
+         * CallSummary
+         * @description The fields that are the same for every reader.
+         */
+        CallSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Workspaceid
+             * Format: uuid
+             */
+            workspaceId: string;
+            /** Channelid */
+            channelId: string | null;
+            /** Eventid */
+            eventId: string | null;
+            /** Roomname */
+            roomName: string;
+            mode: components["schemas"]["CallMode"];
+            /**
+             * Startedat
+             * Format: date-time
+             */
+            startedAt: string;
+            /** Endedat */
+            endedAt: string | null;
+        };
         /** CellProblem */
         CellProblem: {
             field: components["schemas"]["ImportField"];
@@ -2285,7 +2649,7 @@ export interface components {
             isMuted?: boolean;
         };
         /** ClientFrame */
-        ClientFrame: components["schemas"]["AuthFrame"] | components["schemas"]["PingFrame"] | components["schemas"]["TypingRequestFrame"];
+        ClientFrame: components["schemas"]["AuthFrame"] | components["schemas"]["PingFrame"] | components["schemas"]["TypingRequestFrame"] | components["schemas"]["CallJoinFrame"] | components["schemas"]["CallLeaveFrame"] | components["schemas"]["CallStateRequestFrame"] | components["schemas"]["CallDescriptionRequestFrame"] | components["schemas"]["CallCandidateFrame"] | components["schemas"]["CallSubscriptionFrame"];
         /** CommentCreate */
         CommentCreate: {
             /**
@@ -3033,6 +3397,29 @@ export interface components {
              */
             status: "ok";
         };
+        /** IceCandidate */
+        IceCandidate: {
+            /**
+             * Peerid
+             * Format: uuid
+             */
+            peerId: string;
+            /** Candidate */
+            candidate: string;
+            /** Sdpmid */
+            sdpMid?: string | null;
+            /** Sdpmlineindex */
+            sdpMLineIndex?: number | null;
+        };
+        /** IceServer */
+        IceServer: {
+            /** Urls */
+            urls: string[];
+            /** Username */
+            username: string;
+            /** Credential */
+            credential: string;
+        };
         /** ImportColumn */
         ImportColumn: {
             /** Header */
@@ -3351,6 +3738,44 @@ export interface components {
             /** @description Null if this request did not ask for a mail. Unless it is sent, share `link`. */
             mailStatus?: components["schemas"]["MailStatus"] | null;
         };
+        /** JoinRequest */
+        JoinRequest: {
+            /**
+             * Ismuted
+             * @default false
+             */
+            isMuted?: boolean;
+            /**
+             * Iscameraenabled
+             * @default false
+             */
+            isCameraEnabled?: boolean;
+            /**
+             * Isspeaking
+             * @default false
+             */
+            isSpeaking?: boolean;
+            /**
+             * Callid
+             * Format: uuid
+             */
+            callId: string;
+        };
+        /** JoinResult */
+        JoinResult: {
+            /**
+             * Callid
+             * Format: uuid
+             */
+            callId: string;
+            /**
+             * Participantid
+             * Format: uuid
+             */
+            participantId: string;
+            /** Iceservers */
+            iceServers: components["schemas"]["IceServer"][];
+        };
         /** LocalReminder */
         LocalReminder: {
             /**
@@ -3397,6 +3822,24 @@ export interface components {
          * @enum {string}
          */
         MailStatus: "sent" | "failed" | "not_configured";
+        /** MediaState */
+        MediaState: {
+            /**
+             * Ismuted
+             * @default false
+             */
+            isMuted?: boolean;
+            /**
+             * Iscameraenabled
+             * @default false
+             */
+            isCameraEnabled?: boolean;
+            /**
+             * Isspeaking
+             * @default false
+             */
+            isSpeaking?: boolean;
+        };
         /** MemberResponse */
         MemberResponse: {
             /**
@@ -3596,6 +4039,8 @@ export interface components {
             projectId?: string | null;
             /** Eventid */
             eventId?: string | null;
+            /** Callid */
+            callId?: string | null;
             /**
              * Attendeeids
              * @default []
@@ -3728,6 +4173,11 @@ export interface components {
             /** Body */
             body: string;
             /**
+             * Callid
+             * @description Null if the caller may not read the linked call.
+             */
+            callId: string | null;
+            /**
              * Attendees
              * @description Those whom the caller may know.
              */
@@ -3797,6 +4247,11 @@ export interface components {
             canDelete: boolean;
             /** Body */
             body: string;
+            /**
+             * Callid
+             * @description Null if the caller may not read the linked call.
+             */
+            callId: string | null;
             /**
              * Attendees
              * @description Those whom the caller may know.
@@ -3985,6 +4440,13 @@ export interface components {
             /** Nextcursor */
             nextCursor: string | null;
         };
+        /** Page[CallListItem] */
+        Page_CallListItem_: {
+            /** Items */
+            items: components["schemas"]["CallListItem"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** Page[ChannelResponse] */
         Page_ChannelResponse_: {
             /** Items */
@@ -4131,6 +4593,44 @@ export interface components {
             items: components["schemas"]["WorkspaceResponse"][];
             /** Nextcursor */
             nextCursor: string | null;
+        };
+        /** Participant */
+        Participant: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Ismuted */
+            isMuted: boolean;
+            /** Iscameraenabled */
+            isCameraEnabled: boolean;
+            /** Isspeaking */
+            isSpeaking: boolean;
+            /** @description Null if the recipient may not know this person. */
+            person: components["schemas"]["Person"] | null;
+        };
+        /** ParticipantList */
+        ParticipantList: {
+            /**
+             * Participants
+             * @description In the order of joining, the recipient included.
+             */
+            participants: components["schemas"]["Participant"][];
+        };
+        /** ParticipantState */
+        ParticipantState: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Ismuted */
+            isMuted: boolean;
+            /** Iscameraenabled */
+            isCameraEnabled: boolean;
+            /** Isspeaking */
+            isSpeaking: boolean;
         };
         /** PartnerAccess */
         PartnerAccess: {
@@ -4294,6 +4794,37 @@ export interface components {
              * Format: email
              */
             email: string;
+        };
+        /** PeerOptions */
+        PeerOptions: {
+            /**
+             * Peerid
+             * Format: uuid
+             */
+            peerId: string;
+            /**
+             * Isofferer
+             * @description Whether the client makes the offers of this peer connection.
+             */
+            isOfferer: boolean;
+            /**
+             * Direction
+             * @enum {string}
+             */
+            direction: "sendrecv" | "sendonly" | "recvonly";
+            /**
+             * Isvideorequested
+             * @description Whether to send the camera's track, until `call.send_video` changes it.
+             */
+            isVideoRequested: boolean;
+        };
+        /** PeerReference */
+        PeerReference: {
+            /**
+             * Peerid
+             * Format: uuid
+             */
+            peerId: string;
         };
         /**
          * Person
@@ -4728,6 +5259,28 @@ export interface components {
             /** Canendpartnership */
             canEndPartnership: boolean;
         };
+        /** RemoteDescription */
+        RemoteDescription: {
+            /**
+             * Peerid
+             * Format: uuid
+             */
+            peerId: string;
+            /**
+             * Type
+             * @enum {string}
+             */
+            type: "offer" | "answer";
+            /** Sdp */
+            sdp: string;
+            /**
+             * Participantidsbymid
+             * @description Whose media each m-line carries.
+             */
+            participantIdsByMid: {
+                [key: string]: string;
+            };
+        };
         /**
          * ResultType
          * @enum {string}
@@ -4796,7 +5349,7 @@ export interface components {
             occurredAt: string;
         };
         /** ServerFrame */
-        ServerFrame: components["schemas"]["ReadyFrame"] | components["schemas"]["PongFrame"] | components["schemas"]["ErrorFrame"] | components["schemas"]["MessageFrame"] | components["schemas"]["ReadFrame"] | components["schemas"]["TypingFrame"] | components["schemas"]["EntityChangedFrame"] | components["schemas"]["AccessChangedFrame"] | components["schemas"]["NotificationFrame"] | components["schemas"]["NotificationReadFrame"];
+        ServerFrame: components["schemas"]["ReadyFrame"] | components["schemas"]["PongFrame"] | components["schemas"]["ErrorFrame"] | components["schemas"]["MessageFrame"] | components["schemas"]["ReadFrame"] | components["schemas"]["TypingFrame"] | components["schemas"]["EntityChangedFrame"] | components["schemas"]["AccessChangedFrame"] | components["schemas"]["NotificationFrame"] | components["schemas"]["NotificationReadFrame"] | components["schemas"]["CallChangeFrame"] | components["schemas"]["CallJoinedFrame"] | components["schemas"]["CallParticipantsFrame"] | components["schemas"]["CallStateFrame"] | components["schemas"]["CallPeerOpenFrame"] | components["schemas"]["CallPeerCloseFrame"] | components["schemas"]["CallDescriptionFrame"] | components["schemas"]["CallCandidateFrame"] | components["schemas"]["CallSendVideoFrame"] | components["schemas"]["CallErrorFrame"];
         /** ServerResponse */
         ServerResponse: {
             signupMode: components["schemas"]["SignupMode"];
@@ -4805,6 +5358,21 @@ export interface components {
              * @description If false, the server sends no invites, confirmation codes or reset links.
              */
             isMailConfigured: boolean;
+        };
+        /** SessionDescription */
+        SessionDescription: {
+            /**
+             * Peerid
+             * Format: uuid
+             */
+            peerId: string;
+            /**
+             * Type
+             * @enum {string}
+             */
+            type: "offer" | "answer";
+            /** Sdp */
+            sdp: string;
         };
         /**
          * SharedHistory
@@ -5126,6 +5694,24 @@ export interface components {
             input?: unknown;
             /** Context */
             ctx?: Record<string, never>;
+        };
+        /** VideoRequest */
+        VideoRequest: {
+            /**
+             * Peerid
+             * Format: uuid
+             */
+            peerId: string;
+            /** Isvideorequested */
+            isVideoRequested: boolean;
+        };
+        /** VideoSubscription */
+        VideoSubscription: {
+            /**
+             * Participantids
+             * @description Replaces the previous subscription.
+             */
+            participantIds: string[];
         };
         /**
          * Visibility
@@ -7294,6 +7880,175 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Page_TaskResponse_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listChannelCalls: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_CallListItem_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    startChannelCall: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CallCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CallResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listEventCalls: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Page_CallListItem_"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    startEventCall: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CallCreate"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CallResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getCall: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CallResponse"];
                 };
             };
             /** @description Client Error */
