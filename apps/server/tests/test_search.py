@@ -75,3 +75,9 @@ async def test_message_context_surrounds_the_message(owner, project):
     context = await owner.read(f"/messages/{messages[2]['id']}/context")
     assert list_values(context["items"], "id") == list_values(messages[:28], "id")[::-1]
     assert context["hasNewer"]
+
+
+async def test_match_at_the_end_of_the_longest_note_is_found(owner, project):
+    await create_note(owner, project, body="word " * 19_999 + "zebra")
+    [result] = await search(owner, "zebra")
+    assert result["excerpt"].endswith("zebra")

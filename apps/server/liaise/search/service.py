@@ -2,6 +2,7 @@ from datetime import timedelta
 from typing import Any
 
 from sqlalchemy import (
+    BigInteger,
     ColumnElement,
     Integer,
     SQLColumnExpression,
@@ -30,11 +31,13 @@ def select_excerpt(column: SQLColumnExpression[Any], query: str) -> ColumnElemen
     body = func.coalesce(cast(column, Text), "")
     match_index = func.strpos(normalize_text(body), normalize_text(literal(query, Text)))
     # Normalization can change the length, so the index is scaled back to the original text.
-    start_index = (
-        match_index
+    # The product of two indexes into a long note overflows a 32-bit integer.
+    start_index = cast(
+        cast(match_index, BigInteger)
         * func.length(body, type_=Integer)
         // func.greatest(func.length(normalize_text(body)), 1, type_=Integer)
-        - EXCERPT_PREFIX_LENGTH
+        - EXCERPT_PREFIX_LENGTH,
+        Integer,
     )
     return case(
         (start_index > 1, func.concat("…", func.substr(body, start_index, EXCERPT_LENGTH))),
