@@ -147,3 +147,17 @@ async def test_removal_transfers_or_clears_partners_and_tasks(
     await owner.request("DELETE", f"{owner.workspace_path}/members/{member.id}", params=params)
     assert (await owner.read(path))["relationshipOwnerId"] == params.get("successorId")
     assert (await owner.read(f"/tasks/{task['id']}"))["assigneeId"] == params.get("successorId")
+
+
+async def test_successor_joins_the_project_of_a_reopened_task(factory, owner, member, project):
+    successor = await factory.create_member(owner, "Sam Successor")
+    members_path = f"/projects/{project['id']}/members"
+    task = await owner.create_task(project, assigneeId=member.id, status="done")
+    await owner.request("DELETE", f"{members_path}/{member.id}")
+    await owner.update(f"/tasks/{task['id']}", status="todo")
+    await owner.request(
+        "DELETE",
+        f"{owner.workspace_path}/members/{member.id}",
+        params={"successorId": successor.id},
+    )
+    assert successor.id in list_values(await owner.read_items(members_path), "userId")

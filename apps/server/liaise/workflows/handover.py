@@ -53,7 +53,14 @@ async def transfer_responsibilities(
     if successor_id == membership.user_id:
         reason = f"userId={successor_id} is the person being removed."
         raise InvalidFieldError("successor_id", "same_person", reason)
-    projects = await lock_joined_projects(session, membership)
+    # A reopened task can be in a project that its assignee has left.
+    assigned_project_ids = await session.scalars(
+        select_readable_tasks(principal)
+        .where(match_unfinished_task([membership.user_id]))
+        .with_only_columns(Task.project_id)
+        .distinct()
+    )
+    projects = await lock_joined_projects(session, membership, assigned_project_ids.all())
     # The lock makes a concurrent assignment to the person finish first.
     await get_membership(session, principal, membership.user_id, lock=True)
     await get_referenced_staff(session, principal, successor_id, "successor_id")
