@@ -46,18 +46,18 @@ async def stream_json_array(
     session_factory: SessionFactory, principal: Principal, statement: Select[Any]
 ) -> AsyncIterator[bytes]:
     table = get_table(statement)
-    columns: list[Any] = [
-        column
+    columns: dict[str, Any] = {
+        column.name: column
         for column in table.c
         if column.computed is None and column.name not in EXCLUDED_COLUMN_NAMES
-    ]
-    columns += [description["expr"] for description in statement.column_descriptions[1:]]
-    keys = [to_camel(column.name) for column in columns]
+    }
+    # A column that `statement` adds replaces the table's column of the same name.
+    columns |= {added["name"]: added["expr"] for added in statement.column_descriptions[1:]}
+    keys = [to_camel(name) for name in columns]
+    statement = statement.with_only_columns(*columns.values())
     separator = b"\n"
     yield b"["
-    async for rows in fetch_batches(
-        session_factory, principal, statement.with_only_columns(*columns), list(table.primary_key)
-    ):
+    async for rows in fetch_batches(session_factory, principal, statement, list(table.primary_key)):
         if rows:
             yield separator + b",\n".join(
                 to_json(dict(zip(keys, row, strict=False))) for row in rows

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import Select, select
+from sqlalchemy import Label, Select, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from liaise.access.channels import select_readable_channels
@@ -24,8 +24,9 @@ from liaise.channels.models import ChannelMember
 from liaise.events.models import EventFollower, EventInvitee
 from liaise.files.models import FileItem
 from liaise.messages.models import Message, MessageReaction
-from liaise.notes.models import NoteAttendee
+from liaise.notes.models import MeetingNote, NoteAttendee
 from liaise.projects.models import ProjectMember, ProjectPartner
+from liaise.tasks.models import Task
 from liaise.workspaces.models import Membership, Workspace
 
 # Storage details, and each person's private state in a channel.
@@ -48,6 +49,12 @@ def select_children(parents: Select[Any], parent_id: InstrumentedAttribute[Any])
     return select(parent_id.class_).where(parent_id.in_(parent_ids))
 
 
+def select_readable_link(targets: Select[Any], target_id: InstrumentedAttribute[Any]) -> Label[Any]:
+    """Select `target_id` under its own name, as NULL unless it names a row of `targets`."""
+    row_id = get_selected_model(targets).id
+    return targets.with_only_columns(row_id).where(row_id == target_id).label(target_id.key)
+
+
 def list_exported_tables(principal: Principal) -> list[Select[Any]]:
     projects, channels = select_readable_projects(principal), select_readable_channels(principal)
     events, notes = select_readable_events(principal), select_readable_notes(principal)
@@ -64,12 +71,15 @@ def list_exported_tables(principal: Principal) -> list[Select[Any]]:
         projects,
         select_children(projects, ProjectPartner.project_id),
         select_children(projects, ProjectMember.project_id),
-        select_readable_tasks(principal),
+        select_readable_tasks(principal).add_columns(
+            select_readable_link(notes, Task.source_note_id),
+            select_readable_link(messages, Task.source_message_id),
+        ),
         select_readable_comments(principal),
         events,
         select_children(events, EventInvitee.event_id),
         select_children(events, EventFollower.event_id),
-        notes,
+        notes.add_columns(select_readable_link(events, MeetingNote.event_id)),
         select_children(notes, NoteAttendee.note_id),
         channels,
         select_children(channels, ChannelMember.channel_id),

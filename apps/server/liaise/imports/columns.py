@@ -52,6 +52,6 @@ def match_columns(headers: list[str]) -> list[ImportField]:
 
 
 def score_header(cells: list[str]) -> tuple[int, int]:
-    """Return the numbers of known and of filled cells. The header row has the highest score."""
+    """Return the numbers of known and of filled cells."""
     known_count = sum(field is not ImportField.IGNORE for field in match_columns(cells))
     return known_count, sum(bool(cell.strip()) for cell in cells)

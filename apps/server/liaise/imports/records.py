@@ -1,6 +1,7 @@
 """Validates rows with the rules of the partner and contact forms."""
 
 import csv
+import re
 from collections.abc import Callable
 from dataclasses import dataclass, field
 from typing import Any, TypeVar
@@ -17,6 +18,7 @@ from liaise.imports.tables import Table, read_table
 from liaise.partners.schemas import ContactCreate, PartnerCreate
 
 MAX_SAMPLE_LENGTH = 120
+TOTAL_LABEL_PATTERN = re.compile(r"(grand |sub-?)?totals?:?", re.IGNORECASE)
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
@@ -78,10 +80,11 @@ def parse_contact(record: Record) -> ContactCreate | None:
     name = cells.get(ImportField.CONTACT_NAME) or " ".join(
         cells[part] for part in name_parts if part in cells
     )
+    if name:
+        cells[ImportField.CONTACT_NAME] = name
     email = cells.get(ImportField.CONTACT_EMAIL)
-    if not name and not email:
+    if not email:
         return None
-    cells[ImportField.CONTACT_NAME] = name
     values = {
         "name": name or email,
         "email": email,
@@ -113,6 +116,17 @@ def parse_record(row_number: int, row: list[str], fields: list[ImportField]) -> 
     return record
 
 
+def is_total_row(record: Record) -> bool:
+    """A partner can be named "Total", so any other text or a partner id rules a total out."""
+    cells = dict(record.cells)
+    name = cells.pop(ImportField.NAME, "")
+    return (
+        TOTAL_LABEL_PATTERN.fullmatch(name) is not None
+        and ImportField.PARTNER_KEY not in cells
+        and not any(character.isalpha() for cell in cells.values() for character in cell)
+    )
+
+
 def resolve_fields(table: Table, requested: list[ImportField]) -> list[ImportField]:
     if not requested:
         return match_columns(table.headers)
@@ -140,4 +154,7 @@ def parse_file(
                 sample=next(samples, "")[:MAX_SAMPLE_LENGTH],
             )
         )
-    return columns, [parse_record(row_number, row, fields) for row_number, row in table.rows]
+    records = [parse_record(row_number, row, fields) for row_number, row in table.rows]
+    if len(records) > 1 and is_total_row(last_record := records[-1]):
+        last_record.errors = [last_record.create_problem(ImportField.NAME, "total_row")]
+    return columns, records

@@ -31,6 +31,11 @@ from liaise.workspaces.memberships import lock_workspace
 from liaise.workspaces.models import Membership, Role
 
 MAX_PREVIEW_ROWS_PER_STATUS = 200
+CONTACT_DETAIL_FIELDS = (
+    ImportField.CONTACT_NAME,
+    ImportField.CONTACT_ROLE,
+    ImportField.CONTACT_PHONE,
+)
 
 
 def normalize_name(name: str) -> str:
@@ -41,24 +46,29 @@ def normalize_name(name: str) -> str:
 class ImportPlan:
     """Names are keys in their normalized form."""
 
-    existing_partner_ids: dict[str, UUID] = field(default_factory=dict)
+    # By name, then by the text of the id, oldest first.
+    existing_partner_ids: dict[str, dict[str, UUID]] = field(default_factory=dict)
     existing_contact_keys: set[tuple[str, str]] = field(default_factory=set)
     staff_ids: defaultdict[str, set[UUID]] = field(default_factory=lambda: defaultdict(set))
     guest_emails: set[str] = field(default_factory=set)
     new_partners: dict[tuple[str, str], PartnerCreate] = field(default_factory=dict)
+    # By name, the first "Partner ID" cell, which a row without that cell inherits.
+    first_partner_keys: dict[str, str] = field(default_factory=dict)
     new_contacts: dict[tuple[UUID, str], dict[str, Any]] = field(default_factory=dict)
     status_counts: Counter[RowStatus] = field(default_factory=Counter)
     preview_rows: list[ImportRow] = field(default_factory=list)
 
-    def add_rows(self, record: Record) -> RowStatus:
+    def plan_inserts(self, record: Record) -> RowStatus:
         partner, contact = record.partner, record.contact
         if record.errors or partner is None:
             return RowStatus.INVALID
         status, name = RowStatus.DUPLICATE, normalize_name(partner.name)
-        partner_id = self.existing_partner_ids.get(name)
-        if partner_id is None:
-            key = (name, record.cells.get(ImportField.PARTNER_KEY, ""))
-            first_partner = self.new_partners.setdefault(key, partner)
+        partner_key = record.cells.get(ImportField.PARTNER_KEY, "")
+        if partner_ids := self.existing_partner_ids.get(name):
+            partner_id = partner_ids.get(partner_key) or next(iter(partner_ids.values()))
+        else:
+            first_key = self.first_partner_keys.setdefault(name, partner_key)
+            first_partner = self.new_partners.setdefault((name, partner_key or first_key), partner)
             partner_id = first_partner.id
             if first_partner is partner:
                 status = RowStatus.NEW
@@ -91,13 +101,12 @@ class ImportPlan:
     def add_record(self, record: Record) -> None:
         warnings = self.resolve_owner(record)
         if record.contact is None and not record.errors:
-            contact_fields = (ImportField.CONTACT_ROLE, ImportField.CONTACT_PHONE)
             warnings += [
                 record.create_problem(name, "no_contact")
-                for name in contact_fields
+                for name in CONTACT_DETAIL_FIELDS
                 if name in record.cells
             ]
-        status = self.add_rows(record)
+        status = self.plan_inserts(record)
         self.status_counts[status] += 1
         if self.status_counts[status] <= MAX_PREVIEW_ROWS_PER_STATUS:
             row = ImportRow(
@@ -128,7 +137,7 @@ async def create_plan(
     plan = ImportPlan()
     partners = select_readable_partners(principal).with_only_columns(Partner.name, Partner.id)
     for name, partner_id in await session.execute(partners.order_by(Partner.created_at)):
-        plan.existing_partner_ids.setdefault(normalize_name(name), partner_id)
+        plan.existing_partner_ids.setdefault(normalize_name(name), {})[str(partner_id)] = partner_id
     contacts = (
         select_readable_contacts(principal)
         .join(Partner)

@@ -46,6 +46,21 @@ def number_filled_rows(rows: Iterable[list[str]]) -> Iterator[NumberedRow]:
             yield row_number, cells
 
 
+def find_header_index(rows: list[NumberedRow]) -> int:
+    scores = [score_header(cells) for _, cells in rows[:HEADER_SEARCH_ROW_COUNT]]
+    max_known_count, header_width = max(scores)
+    if max_known_count == 0:
+        # No header is known, so the header is the first row that is wider than a title.
+        widths = [min(filled_count, 2) for _, filled_count in scores]
+        return widths.index(max(widths))
+    # Values such as "Partner" and "Owner" can give a data row a higher score than its header.
+    return next(
+        index
+        for index, (known_count, filled_count) in enumerate(scores)
+        if known_count > 0 and filled_count >= header_width
+    )
+
+
 def create_table(rows: Iterable[list[str]]) -> Table:
     filled_rows = list(
         islice(number_filled_rows(rows), MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT + 1)
@@ -54,11 +69,7 @@ def create_table(rows: Iterable[list[str]]) -> Table:
         raise create_file_error("empty_file", "the file has no rows.")
     if any(len(cells) > MAX_COLUMN_COUNT for _, cells in filled_rows):
         raise create_file_error("too_many_columns", f"the limit is {MAX_COLUMN_COUNT} columns.")
-    scores = [score_header(cells) for _, cells in filled_rows[:HEADER_SEARCH_ROW_COUNT]]
-    if max(scores)[0] == 0:
-        # No header is known, so the header is the first row that is wider than a title.
-        scores = [(0, min(filled_count, 2)) for _, filled_count in scores]
-    header_index = scores.index(max(scores))
+    header_index = find_header_index(filled_rows)
     headers, data_rows = filled_rows[header_index][1], filled_rows[header_index + 1 :]
     if len(data_rows) > MAX_ROW_COUNT:
         raise create_file_error("too_many_rows", f"the limit is {MAX_ROW_COUNT} rows.")
@@ -105,7 +116,7 @@ def read_sheet_rows(rows: Iterable[tuple[object, ...]]) -> Iterator[list[str]]:
         cell_count += len(row)
         if cell_count > MAX_CELL_COUNT:
             raise create_file_error("file_too_large", f"the limit is {MAX_CELL_COUNT} cells.")
-        yield [format_value(value) for value in row]
+        yield [parse_cell(format_value(value)) for value in row]
 
 
 def read_xlsx(content: bytes) -> Table:
@@ -130,7 +141,10 @@ def read_xlsx(content: bytes) -> Table:
             sheet.reset_dimensions()
             first_rows = read_sheet_rows(islice(sheet.values, HEADER_SEARCH_ROW_COUNT))
             scores.append(max(map(score_header, first_rows), default=(0, 0)))
-        return create_table(read_sheet_rows(sheets[scores.index(max(scores))].values))
+        table = create_table(read_sheet_rows(sheets[scores.index(max(scores))].values))
+    # A worksheet omits trailing empty cells, so a column without a header needs an empty one.
+    column_count = max((len(cells) for _, cells in table.rows), default=0)
+    return Table(table.headers + [""] * (column_count - len(table.headers)), table.rows)
 
 
 def read_table(content: bytes) -> Table:
