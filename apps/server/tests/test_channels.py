@@ -180,15 +180,15 @@ async def test_partner_names_are_for_staff_alone(factory, owner, guest, project,
 async def test_access_preview_names_history_and_former_partners(
     factory, owner, guest, session_factory
 ):
-    newcomer = await factory.create_guest(owner, "Gia Guest")
+    added_guest = await factory.create_guest(owner, "Gia Guest")
     await link_partner(factory, owner, guest, "Northwind")
-    await link_partner(factory, owner, newcomer, "Fabrikam")
+    await link_partner(factory, owner, added_guest, "Fabrikam")
     channel_id = await create_group(owner, guest)
     await send_attachment(guest, channel_id)
     async with session_factory.begin() as session:
         await session.execute(delete(ChannelMember).filter_by(user_id=guest.id))
         await session.execute(delete(PartnerContact).filter_by(user_id=guest.id))
-    assert await owner.read(f"/channels/{channel_id}/members/{newcomer.id}/preview") == {
+    assert await owner.read(f"/channels/{channel_id}/members/{added_guest.id}/preview") == {
         "messageCount": 1,
         "fileCount": 1,
         "otherPartners": [{"name": "Northwind", "isCurrent": False}],

@@ -14,7 +14,7 @@ def create_account_password_limit(email: str) -> RateLimit:
 
 
 def create_client_password_limit(email: str, client_address: str) -> RateLimit:
-    """The lowest limit includes the client, so that one stranger cannot lock an account."""
+    """The lowest limit includes the client, so that one other client cannot lock an account."""
     subject = f"{email} {client_address}"
     return RateLimit("wrong passwords for an account from a client", subject, 10, SIGN_IN_WINDOW)
 

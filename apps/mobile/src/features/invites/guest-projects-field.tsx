@@ -13,12 +13,12 @@ const useExternalProjects = (search: string) => useProjects({ search, type: 'ext
 type Props = Omit<GuestPreviewScope, 'projectIds'> & { isRequired?: boolean }
 
 /** The `projectIds` field of the enclosing form. It is invalid until its preview is shown. */
-export function GuestProjectsField({ isRequired, ...newcomer }: Props) {
+export function GuestProjectsField({ isRequired, ...invitee }: Props) {
   const { t } = useTranslation()
   const [isOpen, setIsOpen] = useState(false)
   const [projects, setProjects] = useState<Project[]>([])
   const projectIds = projects.map(({ id }) => id)
-  const preview = useGuestPreview({ ...newcomer, projectIds })
+  const preview = useGuestPreview({ ...invitee, projectIds })
 
   function validateProjectIds(ids: string[]) {
     if (ids.length === 0) return isRequired ? t('invites.projects.required') : undefined
