@@ -1,8 +1,11 @@
 """A guest's app drops its cache when an item that they could read is no longer shared with them."""
 
+from functools import partial
+
 import pytest
 
 from tests.support.actor import parse_success
+from tests.support.calendar import create_event
 from tests.support.chat import upload_file
 
 
@@ -46,3 +49,51 @@ async def test_hiding_a_file_raises_the_revision(owner, guest, project):
     file = await upload_file(owner, projectId=project["id"])
     await owner.update(f"/files/{file['id']}", visibility="staff_only")
     assert await get_access_revision(guest) == 1
+
+
+@pytest.fixture(params=["events", "notes"])
+def create_shared_item(request, owner, guest):
+    """Create an item with `guest` in it. Return its update function and participant field."""
+
+    async def create_item(project=None):
+        if request.param == "events":
+            item = await create_event(owner, project, [guest], visibility="shared")
+            return partial(owner.update, f"/events/{item['id']}"), "inviteeIds"
+        item = await owner.create(
+            f"{owner.workspace_path}/notes",
+            title="Kick-off",
+            projectId=project and project["id"],
+            attendeeIds=[guest.id],
+            visibility="shared",
+        )
+        return partial(owner.update, f"/notes/{item['id']}", expectedRevision=1), "attendeeIds"
+
+    return create_item
+
+
+@pytest.mark.parametrize("has_project", [True, False])
+async def test_hiding_an_event_or_note_raises_the_revision(
+    create_shared_item, guest, member, project, has_project
+):
+    update_item, _ = await create_shared_item(project if has_project else None)
+    await update_item(visibility="staff_only")
+    assert await get_access_revision(guest) == 1
+    assert await get_access_revision(member) == 0
+
+
+async def test_moving_an_event_or_note_raises_the_revision(
+    create_shared_item, owner, guest, project
+):
+    update_item, _ = await create_shared_item(project)
+    target = await owner.create_project("Other")
+    await update_item(projectId=target["id"], visibility="shared")
+    assert await get_access_revision(guest) == 1
+
+
+@pytest.mark.parametrize(("has_project", "expected_revision"), [(True, 0), (False, 1)])
+async def test_removing_a_participant_raises_the_revision_if_they_lose_access(
+    create_shared_item, guest, project, has_project, expected_revision
+):
+    update_item, participant_field = await create_shared_item(project if has_project else None)
+    await update_item(**{participant_field: []})
+    assert await get_access_revision(guest) == expected_revision

@@ -4,6 +4,7 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, or_, se
 
 from liaise.access.principal import Principal
 from liaise.access.projects import (
+    match_project_item_reader,
     match_readable_project_item,
     match_readable_visibility,
     match_visibility_reader,
@@ -40,16 +41,24 @@ def select_readable_notes(principal: Principal) -> Select[MeetingNote]:
     )
 
 
-def select_participant_reader_ids(note_id: UUID) -> Select[UUID]:
-    """The readers of a note that is outside a project."""
+def select_note_reader_ids(note_id: UUID) -> Select[UUID]:
+    """The rule of `select_readable_notes`, as the readers of one note."""
+    in_readable_project = and_(
+        MeetingNote.project_id.is_not(None),
+        match_project_item_reader(MeetingNote.project_id, MeetingNote.visibility),
+    )
+    is_participant = and_(
+        MeetingNote.project_id.is_(None),
+        match_visibility_reader(MeetingNote.visibility),
+        match_note_participant(Membership.user_id),
+    )
     return (
         select(Membership.user_id)
         .join(MeetingNote, MeetingNote.workspace_id == Membership.workspace_id)
         .where(
             MeetingNote.id == note_id,
             Membership.status == MembershipStatus.ACTIVE,
-            match_visibility_reader(MeetingNote.visibility),
-            match_note_participant(Membership.user_id),
+            or_(in_readable_project, is_participant),
         )
     )
 

@@ -22,7 +22,13 @@ from liaise.events.schemas import EventCreate, EventResponse, EventUpdate
 from liaise.notifications.creation import expire_alerts, notify_users
 from liaise.notifications.models import NotificationKind
 from liaise.people.service import lock_own_membership
-from liaise.projects.items import get_optional_project, lock_item, publish_item_change
+from liaise.projects.items import (
+    get_optional_project,
+    lock_item,
+    publish_item_change,
+    track_guest_access_loss,
+)
+from liaise.projects.models import Project
 
 PLAIN_FIELDS = {"title", "starts_at", "ends_at", "location", "reminder_minutes"}
 # A change of one of these notifies the followers.
@@ -79,16 +85,13 @@ def apply_detail_changes(event: Event, body: EventUpdate) -> set[str]:
     return set(changes)
 
 
-async def update_event(
-    session: AsyncSession, principal: Principal, event_id: UUID, body: EventUpdate
+async def apply_event_changes(
+    session: AsyncSession,
+    principal: Principal,
+    event: Event,
+    project: Project | None,
+    body: EventUpdate,
 ) -> None:
-    event, project = await lock_item(
-        session, principal, select_readable_events(principal), event_id
-    )
-    require_permission(can_change_event(principal, event.created_by), principal, "edit this event")
-    # Readers from before the change are notified as well.
-    await publish_event_change(session, event)
-
     fields = body.model_fields_set
     if "project_id" in fields and body.project_id != event.project_id:
         project = await get_optional_project(session, principal, body.project_id, "project_id")
@@ -113,6 +116,19 @@ async def update_event(
         followers = select(EventFollower.user_id).where(EventFollower.event_id == event.id)
         user_ids = set(await session.scalars(followers)) - invited_ids
         await notify_users(session, principal, NotificationKind.EVENT_CHANGE, event.id, user_ids)
+
+
+async def update_event(
+    session: AsyncSession, principal: Principal, event_id: UUID, body: EventUpdate
+) -> None:
+    event, project = await lock_item(
+        session, principal, select_readable_events(principal), event_id
+    )
+    require_permission(can_change_event(principal, event.created_by), principal, "edit this event")
+    # Readers from before the change are notified as well.
+    await publish_event_change(session, event)
+    async with track_guest_access_loss(session, principal, select_event_reader_ids(event.id)):
+        await apply_event_changes(session, principal, event, project, body)
     await publish_event_change(session, event)
 
 

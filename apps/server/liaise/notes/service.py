@@ -10,7 +10,7 @@ from liaise.access.notes import (
     can_change_note_audience,
     can_delete_note,
     can_edit_note,
-    select_participant_reader_ids,
+    select_note_reader_ids,
     select_readable_notes,
 )
 from liaise.access.principal import Principal, require_permission
@@ -25,14 +25,20 @@ from liaise.notes.listing import get_note, select_attendee_ids
 from liaise.notes.models import MeetingNote, NoteAttendee, NoteSave
 from liaise.notes.schemas import NoteCreate, NoteResponse, NoteUpdate
 from liaise.people.service import get_referenced_members, load_people, lock_own_membership
-from liaise.projects.items import get_optional_project, lock_item, publish_item_change
+from liaise.projects.items import (
+    get_optional_project,
+    lock_item,
+    publish_item_change,
+    track_guest_access_loss,
+)
 from liaise.projects.models import Project
 
 TEXT_FIELDS = {"title", "body"}
+AUDIENCE_FIELDS = {"project_id", "visibility", "attendee_ids"}
 
 
 async def publish_note_change(session: AsyncSession, note: MeetingNote) -> None:
-    await publish_item_change(session, "note", note, select_participant_reader_ids(note.id))
+    await publish_item_change(session, "note", note, select_note_reader_ids(note.id))
 
 
 def require_audience_permission(principal: Principal, note: MeetingNote) -> None:
@@ -138,7 +144,9 @@ async def update_note(
         raise ConflictError("revision_conflict", message)
     # Readers from before the change are notified as well.
     await publish_note_change(session, note)
-    await apply_audience_changes(session, principal, note, project, body)
+    if AUDIENCE_FIELDS & body.model_fields_set:
+        async with track_guest_access_loss(session, principal, select_note_reader_ids(note.id)):
+            await apply_audience_changes(session, principal, note, project, body)
     if "event_id" in body.model_fields_set:
         await link_event(session, principal, note, body.event_id)
     apply_changes(note, body.model_dump(by_alias=False, include=TEXT_FIELDS, exclude_unset=True))

@@ -1,5 +1,7 @@
 """What tasks, events and notes share as items that a project may hold."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import TypeVar
 from uuid import UUID
 
@@ -18,9 +20,11 @@ from liaise.realtime.publisher import (
     EntityChange,
     EntityName,
     create_project_audience,
+    publish_access_loss,
     publish_change,
 )
 from liaise.tasks.models import Task
+from liaise.workspaces.models import Membership, Role
 
 ItemT = TypeVar("ItemT", Task, Event, MeetingNote)
 
@@ -64,3 +68,21 @@ async def publish_item_change(
         entity=entity, id=item.id, workspace_id=item.workspace_id, project_id=item.project_id
     )
     await publish_change(session, audience, change)
+
+
+@asynccontextmanager
+async def track_guest_access_loss(
+    session: AsyncSession, principal: Principal, reader_ids: Select[UUID]
+) -> AsyncIterator[None]:
+    """Publish an access loss to each guest whom the block removes from `reader_ids`.
+
+    `reader_ids` selects from Membership.
+    """
+    guest_ids = reader_ids.where(
+        Membership.role == Role.GUEST, Membership.user_id != principal.user_id
+    )
+    previous_ids = set(await session.scalars(guest_ids))
+    yield
+    if previous_ids:
+        for guest_id in sorted(previous_ids - set(await session.scalars(guest_ids))):
+            await publish_access_loss(session, principal.workspace_id, guest_id)
