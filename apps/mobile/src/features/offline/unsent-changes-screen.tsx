@@ -7,7 +7,7 @@ import { copyText } from '../../lib/clipboard'
 import { formatDay, formatTime } from '../../lib/dates'
 import { getSyncState, type OutboxItem, useOutbox, useOutboxItems } from '../../lib/outbox'
 import { joinCaption } from '../../lib/text'
-import { requestConfirmation, showErrorToast } from '../../stores/overlays'
+import { requestConfirmation, showErrorToast, showToast } from '../../stores/overlays'
 import { spacing } from '../../theme'
 
 function UnsentChange({ item }: { item: OutboxItem }) {
@@ -23,7 +23,8 @@ function UnsentChange({ item }: { item: OutboxItem }) {
       confirmLabel: t('common.discard'),
       isDestructive: true,
     })
-    if (isConfirmed) await outbox.discard(item.id).catch(showErrorToast)
+    if (!isConfirmed) return
+    if (!(await outbox.discard(item.id))) showToast({ message: t('offline.unsent.discardTooLate') })
   }
 
   return (
@@ -62,7 +63,12 @@ function UnsentChange({ item }: { item: OutboxItem }) {
           />
         ) : null}
         {!item.isAttempted && (
-          <Button label={t('common.discard')} variant="outline" isCompact onPress={discardItem} />
+          <Button
+            label={t('common.discard')}
+            variant="outline"
+            isCompact
+            onPress={() => discardItem().catch(showErrorToast)}
+          />
         )}
       </View>
     </View>

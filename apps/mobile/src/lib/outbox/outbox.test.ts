@@ -7,13 +7,26 @@ const createError = (status, code = 'error') => new ApiError(status, { code, mes
 
 function createMemoryStorage() {
   const jsonById = new Map()
+  let isNextWriteFailing = false
+  function checkWrite() {
+    if (!isNextWriteFailing) return
+    isNextWriteFailing = false
+    throw new Error('SQLITE_FULL')
+  }
   return {
+    failNextWrite() {
+      isNextWriteFailing = true
+    },
     loadItems: async () =>
       [...jsonById.values()]
         .map((json) => JSON.parse(json))
         .sort((a, b) => a.sequence - b.sequence),
-    saveItem: async (item) => void jsonById.set(item.id, JSON.stringify(item)),
+    saveItem: async (item) => {
+      checkWrite()
+      jsonById.set(item.id, JSON.stringify(item))
+    },
     deleteItems: async (items) => {
+      checkWrite()
       for (const { id } of items) jsonById.delete(id)
     },
   }
@@ -26,6 +39,10 @@ function createServer(faults = []) {
     kind: 'text.create',
     async send({ id, payload }) {
       const fault = faults.shift()
+      if (fault === 'slow refusal') {
+        await new Promise((resolve) => setTimeout(resolve, 1000))
+        throw createError(404)
+      }
       if (fault === 'lost request') throw createError(undefined)
       if (fault === 'unauthorized') throw createError(401)
       if (fault === 'gone') throw createError(410)
@@ -39,13 +56,14 @@ function createServer(faults = []) {
     applyResult: jest.fn(),
     describe: (text) => ({ title: text, text }),
   }
-  return { operation, listTexts: () => [...textById.values()] }
+  const updateOperation = { ...operation, kind: 'text.update' }
+  return { operation, updateOperation, listTexts: () => [...textById.values()] }
 }
 
 let outboxes = []
 
 async function startOutbox(server, storage = createMemoryStorage()) {
-  const outbox = new Outbox(storage, [server.operation])
+  const outbox = new Outbox(storage, [server.operation, server.updateOperation])
   outboxes.push(outbox)
   await outbox.start()
   return outbox
@@ -53,6 +71,13 @@ async function startOutbox(server, storage = createMemoryStorage()) {
 
 const enqueueText = (outbox, server, text, entityId = text) =>
   outbox.enqueue(server.operation, { workspaceId: 'workspace', entityId, payload: text })
+
+const enqueueUpdate = (outbox, server, text) =>
+  outbox.enqueue(server.updateOperation, {
+    workspaceId: 'workspace',
+    entityId: 'entity',
+    payload: text,
+  })
 
 const runTimers = () => jest.advanceTimersByTimeAsync(30 * 60_000)
 
@@ -78,11 +103,20 @@ it('stores each item once and in order, or keeps it as failed, under any faults'
       '5xx before commit',
       '5xx after commit',
       'refusal',
+      'unauthorized',
     ),
     { maxLength: 30, size: 'max' },
   )
   const steps = fc.array(
-    fc.constantFrom('enqueue', 'enqueue', 'restart', 'disconnect', 'reconnect', 'wait'),
+    fc.constantFrom(
+      'enqueue',
+      'enqueue',
+      'restart',
+      'disconnect',
+      'reconnect',
+      'wait',
+      'storage failure',
+    ),
     { maxLength: 40, size: 'max' },
   )
 
@@ -94,9 +128,13 @@ it('stores each item once and in order, or keeps it as failed, under any faults'
       let outbox = await startOutbox(server, storage)
       for (const step of stepList) {
         if (step === 'enqueue') {
-          texts.push(`text ${texts.length}`)
-          await enqueueText(outbox, server, texts.at(-1))
+          const text = `text ${texts.length}`
+          await enqueueText(outbox, server, text).then(
+            () => texts.push(text),
+            (error) => expect(error.code).toBe('storage_full'),
+          )
         }
+        if (step === 'storage failure') storage.failNextWrite()
         if (step === 'restart') {
           outbox.stop()
           await jest.advanceTimersByTimeAsync(0)
@@ -147,6 +185,50 @@ it('sends a refused item on Retry', async () => {
   await outbox.retry('Hello')
   await runTimers()
   expect(server.listTexts()).toEqual(['Hello'])
+})
+
+async function startWithRefusedCreate(laterFaults = []) {
+  const server = createServer(['refusal', ...laterFaults])
+  const outbox = await startOutbox(server)
+  await enqueueText(outbox, server, 'Created', 'entity')
+  await runTimers()
+  return { server, outbox }
+}
+
+it('sends a retried item before the edits that were queued after it', async () => {
+  const { server, outbox } = await startWithRefusedCreate()
+  onlineManager.setOnline(false)
+  await enqueueUpdate(outbox, server, 'Edited')
+  await outbox.retry('entity')
+  onlineManager.setOnline(true)
+  await runTimers()
+  expect(server.listTexts()).toEqual(['Created', 'Edited'])
+})
+
+it('amends a refused create whose later edit was refused too', async () => {
+  const { server, outbox } = await startWithRefusedCreate(['refusal'])
+  await enqueueUpdate(outbox, server, 'Edited')
+  await runTimers()
+  await outbox.amend(server.operation, 'entity', () => 'Corrected')
+  await runTimers()
+  expect(server.listTexts()).toEqual(['Corrected'])
+})
+
+it('does not restore an item that was cancelled during its request', async () => {
+  const { server, outbox } = await startWithRefusedCreate(['slow refusal'])
+  await enqueueUpdate(outbox, server, 'Edited')
+  await jest.advanceTimersByTimeAsync(0)
+  await outbox.cancelCreate(server.operation, 'entity')
+  await runTimers()
+  expect(outbox.items).toEqual([])
+})
+
+it('reports that an item cannot be discarded during its request', async () => {
+  const server = createServer(['no response'])
+  const outbox = await startOutbox(server)
+  await enqueueText(outbox, server, 'Hello')
+  await jest.advanceTimersByTimeAsync(0)
+  expect(await outbox.discard(outbox.items[0].id)).toBe(false)
 })
 
 it('keeps an item queued after a 401', async () => {

@@ -71,8 +71,9 @@ export class Outbox {
   }
 
   /**
-   * Edits the entity's latest item, if it is an `operation` that the server cannot have applied.
-   * A failed item is queued again. Resolves to false if the caller must enqueue the edit instead.
+   * Edits the entity's latest `operation`, if the server cannot have applied it and no later item
+   * of the entity is queued. A failed item is queued again.
+   * Resolves to false if the caller must enqueue the edit instead.
    */
   amend<Payload>(
     operation: OutboxOperation<Payload>,
@@ -80,10 +81,12 @@ export class Outbox {
     updatePayload: (payload: Payload) => Payload,
   ): Promise<boolean> {
     return this.change(async () => {
-      const item = this.listEntityItems(entityId).at(-1)
+      const item = this.listEntityItems(entityId)
+        .filter(({ kind, failure }) => kind === operation.kind || !failure)
+        .at(-1)
       if (item?.kind !== operation.kind || item.isAttempted) return false
-      const amended = { ...item, payload: updatePayload(item.payload as Payload) }
-      await this.save(item.failure ? this.requeue(amended) : amended)
+      const payload = updatePayload(item.payload as Payload)
+      await this.save({ ...item, payload, failure: undefined })
       return true
     })
   }
@@ -101,20 +104,22 @@ export class Outbox {
     })
   }
 
-  /** Queues the entity's failed items again, in their order. */
+  /** Queues the entity's failed items again. Each keeps its index, ahead of later edits. */
   retry(entityId: string): Promise<void> {
     return this.change(async () => {
       for (const item of this.listEntityItems(entityId)) {
-        if (item.failure) await this.save(this.requeue(item))
+        if (item.failure) await this.save({ ...item, failure: undefined })
       }
     })
   }
 
-  /** Drops an item, unless the server may have applied it. */
-  discard(itemId: string): Promise<void> {
-    return this.change(() =>
-      this.remove(this.items.filter((item) => item.id === itemId && !item.isAttempted)),
-    )
+  /** Drops an item. Resolves to false if the server may have applied it. */
+  discard(itemId: string): Promise<boolean> {
+    return this.change(async () => {
+      const items = this.items.filter((item) => item.id === itemId && !item.isAttempted)
+      await this.remove(items)
+      return items.length > 0
+    })
   }
 
   erase(): Promise<void> {
@@ -192,6 +197,7 @@ export class Outbox {
     const { rebase } = this.getOperation(item)
     for (const successor of this.listEntityItems(item.entityId)) {
       if (!rebase || !this.isRunning || successor.sequence <= item.sequence) continue
+      if (successor.isAttempted) continue
       await this.save({ ...successor, payload: rebase(successor, result) })
     }
   }
@@ -204,8 +210,12 @@ export class Outbox {
       error instanceof ApiError
         ? { code: error.code, fields: error.fields }
         : { code: 'unexpected' }
-    // A refused write was rolled back, so the item may be edited or discarded again.
-    return this.change(() => this.save({ ...item, isAttempted: false, failure }))
+    return this.change(async () => {
+      // `cancelCreate` can have dropped the item during its request.
+      if (!this.items.some(({ id }) => id === item.id)) return
+      // A refused write was rolled back, so the item may be edited or discarded again.
+      await this.save({ ...item, isAttempted: false, failure })
+    })
   }
 
   /** Runs changes one after another, so that each sees the result of the one before. */
@@ -242,10 +252,6 @@ export class Outbox {
 
   private publishItems(): void {
     this.store.setState({ items: this.items })
-  }
-
-  private requeue(item: OutboxItem): OutboxItem {
-    return { ...item, failure: undefined, sequence: this.getNextSequence() }
   }
 
   private canSend(): boolean {
