@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { buildEvent } from '../../../dev/testing/calendar-rows'
 import { createApi } from '../../../dev/testing/create-api'
+import { Refusal } from '../../../dev/testing/in-memory-api'
 import { fill, press, renderApp } from '../../../dev/testing/render-app'
 
 async function openEvent(fields = {}) {
@@ -17,7 +18,7 @@ async function openEvent(fields = {}) {
   await press('Calendar', 'tab')
   await press(/Launch review/)
   await screen.findByText('Nobody yet')
-  return app
+  return { ...app, event }
 }
 
 it('sends only the last RSVP that was given offline', async () => {
@@ -68,4 +69,12 @@ it('offers no write in an archived project', async () => {
   expect(
     screen.queryByRole('button', { name: /Unfollow|Edit event|Delete event|Take notes/ }),
   ).toBeNull()
+})
+
+it('does not restore an unreadable event from a cached list', async () => {
+  const { api, sockets, event } = await openEvent()
+  api.setResponse('get', '/events/{id}', () => Promise.reject(new Refusal(404, 'not_found')))
+  const data = { entity: 'event', id: event.id, workspaceId: event.workspaceId }
+  await act(async () => sockets[0].receiveFrame({ type: 'entity.changed', data }))
+  expect(await screen.findByText('No longer available')).toBeVisible()
 })

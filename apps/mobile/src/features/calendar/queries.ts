@@ -2,6 +2,7 @@ import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { addDays } from 'date-fns/addDays'
 import { getDaysInMonth } from 'date-fns/getDaysInMonth'
 import { startOfDay } from 'date-fns/startOfDay'
+import { useRowQuery } from '../../hooks/use-row-query'
 import type { RowWriter } from '../../hooks/use-save-row'
 import { useWorkspace } from '../../hooks/use-workspace'
 import { api, type Schemas } from '../../lib/api'
@@ -61,13 +62,14 @@ export function useEvents(filter: EventFilter) {
 export function useEvent(id: string) {
   const workspaceId = useWorkspace().id
   const writes = useOutboxItems(isParticipationWrite)
-  const query = useQuery({
-    queryKey: eventKeys.detail(workspaceId, id),
-    queryFn: ({ signal }): Promise<CalendarEvent> =>
-      api.get('/events/{id}', { path: { id }, signal }),
-    initialData: () => findCachedEvent(workspaceId, id),
-    initialDataUpdatedAt: 0,
-  })
+  const query = useRowQuery(
+    {
+      queryKey: eventKeys.detail(workspaceId, id),
+      queryFn: ({ signal }): Promise<CalendarEvent> =>
+        api.get('/events/{id}', { path: { id }, signal }),
+    },
+    () => findCachedEvent(workspaceId, id),
+  )
   return { ...query, data: query.data && applyPendingParticipation(query.data, writes) }
 }
 

@@ -153,3 +153,34 @@ it('shows a note that the user may not edit as text', async () => {
   await screen.findByText('Read only')
   expect(screen.queryByLabelText('Title')).toBeNull()
 })
+
+/** Raises the access revision. The note's refetch waits until the returned function refuses it. */
+async function dropWorkspaceCache({ api, sockets, note }) {
+  let refuseFetch: () => void
+  api.setResponse(
+    'get',
+    '/notes/{id}',
+    () =>
+      new Promise((_resolve, reject) => {
+        refuseFetch = () => reject(new Refusal(404, 'not_found'))
+      }),
+  )
+  api.listRows('workspaces')[0].accessRevision = 1
+  const data = { workspaceId: note.workspaceId, accessRevision: 1 }
+  await act(async () => sockets[0].receiveFrame({ type: 'access.changed', data }))
+  await waitFor(() => expect(refuseFetch).toBeDefined())
+  // Query observers are notified on a timer.
+  await act(() => new Promise((resolve) => setTimeout(resolve)))
+  return () => act(async () => refuseFetch())
+}
+
+it('keeps the editor mounted while a dropped cache is fetched again', async () => {
+  await dropWorkspaceCache(await openNote())
+  expect(screen.getByDisplayValue('Agenda')).toBeVisible()
+})
+
+it('closes the editor when the note is no longer readable', async () => {
+  const refuseFetch = await dropWorkspaceCache(await openNote())
+  await refuseFetch()
+  expect(await screen.findByText('No longer available')).toBeVisible()
+})

@@ -1,7 +1,8 @@
 import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import { useState } from 'react'
 import { useSession } from '../../hooks/use-session'
 import { useWorkspace } from '../../hooks/use-workspace'
-import { api } from '../../lib/api'
+import { api, hasStatus } from '../../lib/api'
 import { getSyncState, useOutboxItems } from '../../lib/outbox'
 import { createPagedQuery } from '../../lib/query'
 import { noteKeys } from './cache'
@@ -47,5 +48,11 @@ export function useNotes(filter: NoteFilter) {
 
 /** The server's copy, without the outbox's writes. */
 export function useStoredNote(id: string, isStored: boolean) {
-  return useQuery({ ...createNoteQuery(useWorkspace().id, id), enabled: isStored })
+  const query = useQuery({ ...createNoteQuery(useWorkspace().id, id), enabled: isStored })
+  // When the workspace's cache is dropped, the editor stays mounted until the refetch answers.
+  const [lastNote, setLastNote] = useState(query.data)
+  if (query.data && query.data !== lastNote) setLastNote(query.data)
+  const isUnreadable = hasStatus(query.error, 404) || hasStatus(query.error, 403)
+  if (isUnreadable && lastNote && !query.data) setLastNote(undefined)
+  return { ...query, data: query.data ?? (lastNote?.canEdit ? lastNote : undefined) }
 }

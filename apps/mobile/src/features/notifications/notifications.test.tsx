@@ -7,8 +7,10 @@ import { Refusal } from '../../../dev/testing/in-memory-api'
 import { press, renderApp } from '../../../dev/testing/render-app'
 import { buildWorkspace, USER_ID } from '../../../dev/testing/rows'
 import { getTimeZone } from '../../lib/dates'
+import { queryClient } from '../../lib/query'
 import { useSessionStore } from '../../stores/session'
 import { runBackgroundCollection } from './collection'
+import { activityQuery } from './queries'
 
 function arrangeDevice(permission = 'granted') {
   const api = createApi()
@@ -121,4 +123,18 @@ it('cancels the reminders when the background task finds the session revoked', a
   )
   await runInBackground(device)
   expect(device.notifications.scheduled).toEqual([])
+})
+
+it('drops a hidden notification from the cache while Activity is closed', async () => {
+  const { api, startApp } = arrangeDevice()
+  let items = [buildNotification()]
+  api.setResponse('get', '/notifications', () => ({ items, nextCursor: null }))
+  const { sockets } = await startApp()
+  await queryClient.prefetchInfiniteQuery(activityQuery)
+  items = []
+  const data = { workspaceId: buildWorkspace().id, accessRevision: 1 }
+  await act(async () => sockets[0].receiveFrame({ type: 'access.changed', data }))
+  await waitFor(() =>
+    expect(queryClient.getQueryData(activityQuery.queryKey).pages[0].items).toEqual([]),
+  )
 })

@@ -10,7 +10,7 @@ import { collectUnseenNotifications, omitDeclinedReminders, selectAlerts } from 
 import { openNotification, usePendingLinkStore } from './notification-opener'
 import { Notifier } from './notifier'
 import { createPermissionQuery, requestPermission } from './permission'
-import { refreshActivity, refreshReminders, remindersQuery } from './queries'
+import { refetchCachedActivity, refreshActivity, refreshReminders, remindersQuery } from './queries'
 
 type Account = { session: Session; services: Services; outbox: Outbox }
 
@@ -70,6 +70,7 @@ export function startNotifications(account: Account): () => void {
       registerDevice().catch(ignoreFailure)
       collectUnseenNotifications(notifier).catch(ignoreFailure)
     }
+    if (frame.type === 'ready' || frame.type === 'access.changed') refetchCachedActivity()
     // Someone who writes a message expects to hear of the answer.
     if (frame.type === 'message.new' && frame.data.authorId === session.userId) {
       requestPermission(service).catch(ignoreFailure)

@@ -27,6 +27,12 @@ export function refreshActivity(): void {
   invalidateKey(ACTIVITY_KEY)
 }
 
+/** Refetches the cached list even off screen: it can hold the text of a source that is now hidden. */
+export function refetchCachedActivity(): void {
+  if (!queryClient.getQueryData(activityQuery.queryKey)) return
+  void queryClient.prefetchInfiniteQuery({ ...activityQuery, staleTime: 0 })
+}
+
 export function refreshReminders(): void {
   invalidateKey(remindersQuery.queryKey)
 }
