@@ -34,7 +34,8 @@ async function sendMessage(body) {
 }
 
 async function chooseAction(text, action) {
-  await act(async () => fireEvent(await screen.findByText(text), 'longPress'))
+  const message = await screen.findByText(text)
+  await act(async () => fireEvent(message, 'longPress'))
   await press(action)
 }
 

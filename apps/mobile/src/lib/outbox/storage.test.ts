@@ -18,3 +18,10 @@ it('loads items in the order of their sequence', async () => {
     await storage.saveItem({ ...item, id: `item ${sequence}`, sequence })
   expect((await storage.loadItems()).map(({ sequence }) => sequence)).toEqual([2, 10])
 })
+
+it('loads the other items when one entry is corrupt', async () => {
+  const storage = createOutboxStorage('account', jest.fn())
+  await storage.saveItem(item)
+  await AsyncStorage.setItem('outbox|account|corrupt', '{"version":')
+  expect(await storage.loadItems()).toEqual([item])
+})

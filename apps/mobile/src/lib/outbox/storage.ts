@@ -1,6 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import type { OutboxItem, OutboxStorage } from './types'
 
+/** An entry that does not parse is skipped and left in storage, so the others are still sent. */
+function parseItem(json: string | null): OutboxItem[] {
+  try {
+    return [JSON.parse(json ?? '')]
+  } catch {
+    return []
+  }
+}
+
 /**
  * Stores each item under its own key, so a write costs the same at any queue length.
  * `freeSpace` is called before a failed write is tried once more.
@@ -16,7 +25,7 @@ export function createOutboxStorage(
       const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix))
       const entries = await AsyncStorage.multiGet(keys)
       return entries
-        .flatMap(([, json]): OutboxItem[] => (json ? [JSON.parse(json)] : []))
+        .flatMap(([, json]): OutboxItem[] => parseItem(json))
         .sort((first, second) => first.sequence - second.sequence)
     },
 
