@@ -1,11 +1,15 @@
 import { PermissionsAndroid, Platform } from 'react-native'
 import BackgroundService from 'react-native-background-actions'
+import InCallManager from 'react-native-incall-manager'
 import { t } from '../../i18n'
 import type { AudioSession } from '../calls/types'
 import { audioRouting } from './audio-routing'
 
 /** From this API level, Android lists Bluetooth headsets only with a runtime permission. */
 const BLUETOOTH_PERMISSION_API_LEVEL = 31
+
+/** In ascending priority. `chooseAudioRoute` ignores a route that is not connected. */
+const HEADSET_ROUTES = ['WIRED_HEADSET', 'BLUETOOTH']
 
 /** The service has no work of its own. It runs until `BackgroundService.stop`. */
 const waitForever = () => new Promise<void>(() => undefined)
@@ -18,6 +22,13 @@ export const audioSession: AudioSession = {
       await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT')
     }
     await audioRouting.start(mode)
+  },
+
+  /** Turning the speaker off selects the earpiece, even while a headset is connected. */
+  setSpeakerOn(isOn) {
+    audioRouting.setSpeakerOn(isOn)
+    if (isOn) return
+    for (const route of HEADSET_ROUTES) void InCallManager.chooseAudioRoute(route)
   },
 
   enableBackgroundAudio: () =>

@@ -16,9 +16,33 @@ type NativeConfiguration = ConstructorParameters<typeof NativePeerConnection>[0]
 type NativeConstraints = Parameters<typeof mediaDevices.getUserMedia>[0]
 const getNativeTrack = (track: MediaStreamTrack) => track as unknown as NativeTrack
 
+/** RTCView renders a stream, so each rendered track has one. */
+const streamsByTrack = new WeakMap<NativeTrack, NativeStream>()
+
+function getStreamUrl(track: NativeTrack): string {
+  const stream = streamsByTrack.get(track) ?? new NativeStream([track])
+  streamsByTrack.set(track, stream)
+  return stream.toURL()
+}
+
+/** Must precede the disposal of `track`: Android throws on releasing a stream of a disposed one. */
+function releaseStream(track: NativeTrack): void {
+  streamsByTrack.get(track)?.release(false)
+  streamsByTrack.delete(track)
+}
+
+class PeerConnection extends NativePeerConnection {
+  override close(): void {
+    for (const { receiver } of this.getTransceivers()) {
+      if (receiver.track) releaseStream(receiver.track)
+    }
+    super.close()
+  }
+}
+
 export const mediaPlatform: MediaPlatform = {
   createPeerConnection: (configuration) =>
-    new NativePeerConnection(configuration as NativeConfiguration) as unknown as RTCPeerConnection,
+    new PeerConnection(configuration as NativeConfiguration) as unknown as RTCPeerConnection,
 
   async captureTrack(constraints) {
     const stream = await mediaDevices.getUserMedia(constraints as NativeConstraints)
@@ -29,6 +53,7 @@ export const mediaPlatform: MediaPlatform = {
   },
 
   releaseTrack(track) {
+    releaseStream(getNativeTrack(track))
     track.stop()
     getNativeTrack(track).release()
   },
@@ -40,11 +65,7 @@ export const mediaPlatform: MediaPlatform = {
 
 function VideoView({ track, isMirrored }: CallVideoProps) {
   const [streamUrl, setStreamUrl] = useState<string>()
-  useEffect(() => {
-    const stream = new NativeStream([getNativeTrack(track)])
-    setStreamUrl(stream.toURL())
-    return () => stream.release(false)
-  }, [track])
+  useEffect(() => setStreamUrl(getStreamUrl(getNativeTrack(track))), [track])
   return (
     <RTCView
       streamURL={streamUrl}
