@@ -18,7 +18,7 @@ def send_call_error(connection: Connection, call_id: UUID, error: ApiError) -> N
 
 
 class CallSession:
-    """One socket's stay in one call."""
+    """One socket's participation in one call."""
 
     def __init__(
         self, registry: "CallRegistry", connection: Connection, principal: Principal, call_id: UUID

@@ -2,6 +2,9 @@ import type { CallMode, DeviceKind, DeviceState, MediaPlatform } from './types'
 
 export type LocalTracks = Partial<Record<DeviceKind, MediaStreamTrack>>
 
+/** Calls share the audio session, so one call's `stop` must precede the next call's `start`. */
+const releasesByPlatform = new WeakMap<MediaPlatform, Promise<void>>()
+
 /** The camera, microphone and speaker. Changes run in order, since one can wait for a prompt. */
 export class LocalMedia {
   readonly tracks: LocalTracks = {}
@@ -13,13 +16,15 @@ export class LocalMedia {
     unavailableDevices: [],
   }
 
-  private queue = Promise.resolve()
+  private queue: Promise<void>
   private isReleased = false
 
   constructor(
     private readonly platform: MediaPlatform,
     private readonly onChange: () => void,
-  ) {}
+  ) {
+    this.queue = releasesByPlatform.get(platform) ?? Promise.resolve()
+  }
 
   async start(mode: CallMode): Promise<void> {
     const isVideo = mode === 'video'
@@ -66,15 +71,13 @@ export class LocalMedia {
     })
   }
 
+  /** Releases the open devices at once, without waiting for a pending change. */
   release(): void {
     this.isReleased = true
-    this.queue = this.queue
-      .then(() => {
-        this.releaseTrack('audio')
-        this.releaseTrack('video')
-        return this.platform.audioSession?.stop()
-      })
-      .catch(console.warn)
+    this.releaseTrack('audio')
+    this.releaseTrack('video')
+    this.queue = this.queue.then(() => this.platform.audioSession?.stop()).catch(console.warn)
+    releasesByPlatform.set(this.platform, this.queue)
   }
 
   /** A change that fails leaves the state as it was. */
@@ -100,7 +103,8 @@ export class LocalMedia {
     const otherKinds = this.state.unavailableDevices.filter((other) => other !== kind)
     this.state = { ...this.state, unavailableDevices: track ? otherKinds : [...otherKinds, kind] }
     this.tracks[kind] = track
-    return track !== undefined
+    if (this.isReleased) this.releaseTrack(kind)
+    return this.tracks[kind] !== undefined
   }
 
   private releaseTrack(kind: DeviceKind): void {

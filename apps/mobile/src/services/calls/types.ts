@@ -35,7 +35,7 @@ export type JoinOptions = {
   getCallId(): Promise<string>
 }
 
-/** One stay in one call. It reports every outcome, failures too, through `store`. */
+/** One participation in one call. It reports every outcome, failures too, through `store`. */
 export interface CallClient {
   readonly store: StoreApi<CallState>
   joinCall(options: JoinOptions): void
