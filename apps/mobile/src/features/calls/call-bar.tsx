@@ -1,9 +1,10 @@
-import Phone from 'lucide-react-native/icons/phone'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, View } from 'react-native'
 import { useStore } from 'zustand'
 import { Icon, Text, Touchable } from '../../components'
+import { joinCaption } from '../../lib/text'
 import { createStyles, radius, size, spacing, useTheme } from '../../theme'
+import { MODE_ICONS } from './call-card'
 import { LeaveControl, MuteControl } from './call-controls'
 import { type ActiveCall, requestCallScreen } from './call-store'
 import { useElapsedTime } from './use-elapsed-time'
@@ -13,8 +14,16 @@ export const CALL_BAR_HEIGHT = size.touchTarget + 2 * spacing.tight
 /** The bar's height is fixed, since screens reserve it. */
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 }
 
-function ElapsedTime({ startedAt }: { startedAt: string }) {
-  return useElapsedTime(startedAt)
+/** Names an enabled camera, since the bar has no preview of what the others see. */
+function CallCaption({
+  startedAt,
+  isCameraEnabled,
+}: {
+  startedAt: string
+  isCameraEnabled: boolean
+}) {
+  const { t } = useTranslation()
+  return joinCaption(useElapsedTime(startedAt), isCameraEnabled && t('calls.cameraEnabled'))
 }
 
 /** Shows the call on every other screen. */
@@ -23,6 +32,7 @@ export function CallBar({ active: { client, call, request } }: { active: ActiveC
   const styles = useStyles()
   const { colors } = useTheme()
   const status = useStore(client.store, (state) => state.status)
+  const isCameraEnabled = useStore(client.store, (state) => state.isCameraEnabled)
   const isConnected = status === 'connected'
   const title = call?.title ?? t(`calls.modes.${request.mode}`)
   return (
@@ -33,7 +43,7 @@ export function CallBar({ active: { client, call, request } }: { active: ActiveC
         style={styles.summary}
       >
         {isConnected ? (
-          <Icon icon={Phone} color="success" />
+          <Icon icon={MODE_ICONS[isCameraEnabled ? 'video' : 'audio']} color="success" />
         ) : (
           <ActivityIndicator color={colors.warning} />
         )}
@@ -43,7 +53,7 @@ export function CallBar({ active: { client, call, request } }: { active: ActiveC
           </Text>
           <Text variant="label" color={isConnected ? 'success' : 'warning'} {...TEXT_PROPS}>
             {isConnected && call ? (
-              <ElapsedTime startedAt={call.startedAt} />
+              <CallCaption startedAt={call.startedAt} isCameraEnabled={isCameraEnabled} />
             ) : (
               t(call ? 'calls.reconnecting' : 'calls.joining')
             )}

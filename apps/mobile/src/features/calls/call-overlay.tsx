@@ -40,13 +40,15 @@ function useRequestedScreen(): void {
 export function CallOverlay() {
   const { top } = useSafeAreaInsets()
   const active = useCallInBar()
-  const incoming = useCallStore((state) => state.incoming)
+  const startedCalls = useCallStore((state) => state.startedCalls)
   const failure = useCallStore((state) => state.failure)
   useRequestedScreen()
   return (
     <View style={[styles.overlay, { top: top + BAR_MARGIN }]}>
       {active && <CallBar active={active} />}
-      {incoming && <IncomingCallPrompt key={incoming.id} incoming={incoming} />}
+      {startedCalls.map((call) => (
+        <IncomingCallPrompt key={call.id} reference={call} />
+      ))}
       {failure && <FailurePrompt {...failure} />}
     </View>
   )

@@ -8,8 +8,8 @@ import { getErrorMessage } from '../../lib/api'
 import { createStyles, radius, size, spacing } from '../../theme'
 import { getPersonName } from '../people/person-name'
 import { MODE_ICONS } from './call-card'
-import { type CallRequest, useCallStore } from './call-store'
-import { type Call, createCallQuery } from './queries'
+import { type CallRequest, dismissStartedCall, useCallStore } from './call-store'
+import { type CallReference, createCallQuery } from './queries'
 import { buildJoinRequest, useJoinCall } from './use-join-call'
 
 const RING_TIMEOUT_MS = 30_000
@@ -42,18 +42,16 @@ function Prompt({ acceptLabel, dismissLabel, onAccept, onDismiss, ...rowProps }:
   )
 }
 
-const dismissIncoming = () => useCallStore.setState({ incoming: null })
-
-export function IncomingCallPrompt({ incoming }: { incoming: Pick<Call, 'workspaceId' | 'id'> }) {
+export function IncomingCallPrompt({ reference }: { reference: CallReference }) {
   const { t } = useTranslation()
   const joinCall = useJoinCall()
-  const { data: call } = useQuery(createCallQuery(incoming))
+  const { data: call } = useQuery(createCallQuery(reference))
   const isRinging = call?.isIncoming === true
 
   useEffect(() => {
-    const timer = setTimeout(dismissIncoming, RING_TIMEOUT_MS)
+    const timer = setTimeout(() => dismissStartedCall(reference.id), RING_TIMEOUT_MS)
     return () => clearTimeout(timer)
-  }, [])
+  }, [reference.id])
 
   useEffect(() => {
     if (!isRinging) return
@@ -75,7 +73,7 @@ export function IncomingCallPrompt({ incoming }: { incoming: Pick<Call, 'workspa
       acceptLabel={t('calls.answer')}
       dismissLabel={t('calls.decline')}
       onAccept={() => joinCall(buildJoinRequest(call))}
-      onDismiss={dismissIncoming}
+      onDismiss={() => dismissStartedCall(call.id)}
     />
   )
 }

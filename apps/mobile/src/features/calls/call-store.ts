@@ -6,7 +6,7 @@ import { playErrorHaptic } from '../../lib/haptics'
 import { sendFrame, subscribeToFrames, useRealtimeStore } from '../../lib/realtime'
 import type { CallClient, CallMode, CallServices, Signalling } from '../../services/calls/types'
 import { showToast } from '../../stores/overlays'
-import { type Call, type CallParent, startCall } from './queries'
+import { type Call, type CallParent, type CallReference, startCall } from './queries'
 
 export type CallRequest = {
   parent: CallParent
@@ -27,8 +27,8 @@ export type ActiveCall = {
 type CallStore = {
   active: ActiveCall | null
   failure: { request: CallRequest; errorCode: string } | null
-  /** The latest call that someone else started, until it is answered or dismissed. */
-  incoming: Pick<Call, 'workspaceId' | 'id'> | null
+  /** Calls that others have just started. Only those with `isIncoming` show a prompt. */
+  startedCalls: CallReference[]
   isScreenRequested: boolean
   isScreenFocused: boolean
 }
@@ -36,7 +36,7 @@ type CallStore = {
 export const useCallStore = create<CallStore>(() => ({
   active: null,
   failure: null,
-  incoming: null,
+  startedCalls: [],
   isScreenRequested: false,
   isScreenFocused: false,
 }))
@@ -66,6 +66,12 @@ export function requestCallScreen(): void {
   useCallStore.setState({ isScreenRequested: true })
 }
 
+export function dismissStartedCall(callId: string): void {
+  useCallStore.setState(({ startedCalls }) => ({
+    startedCalls: startedCalls.filter(({ id }) => id !== callId),
+  }))
+}
+
 export function leaveCall(): void {
   useCallStore.getState().active?.client.leaveCall()
 }
@@ -86,7 +92,7 @@ export function joinCall(services: CallServices, request: CallRequest): void {
       useCallStore.setState({ active: { ...active, call }, isScreenRequested: true })
     }
   })
-  useCallStore.setState({ active, failure: null, incoming: null })
+  useCallStore.setState({ active, failure: null, startedCalls: [] })
   client.joinCall({
     mode,
     async getCallId() {

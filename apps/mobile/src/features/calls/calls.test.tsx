@@ -94,6 +94,14 @@ it('keeps the call in a bar on other screens', async () => {
   expect(calls.clients.map(({ store }) => store.getState().status)).toEqual(['connected'])
 })
 
+it('shows in the bar whether the camera is on', async () => {
+  const { client } = await startCall()
+  await press('Back')
+  expect(await screen.findByText(/ · Camera on$/)).toBeVisible()
+  await act(async () => client.setCameraEnabled(false))
+  expect(screen.queryByText(/Camera on$/)).toBeNull()
+})
+
 it('stays in the channel after a failed join and offers Retry', async () => {
   await openChannel({ joinErrorCodes: ['call_timeout'] })
   await press('Start video call')
@@ -167,6 +175,28 @@ it('withdraws the prompt when the call ends', async () => {
   api.listRows('calls')[0].isIncoming = false
   await act(async () => sockets[0].receiveFrame({ type: 'call.updated', data: CALL }))
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Answer' })).toBeNull())
+})
+
+it('keeps the prompt when a call starts in a muted channel', async () => {
+  const { api, sockets } = await receiveCall()
+  const mutedCall = buildCall({ id: 'call-2', channelId: 'muted-channel', isIncoming: false })
+  api.addRows('calls', mutedCall)
+  await act(async () => sockets[0].receiveFrame({ type: 'call.started', data: mutedCall }))
+  expect(screen.getByRole('button', { name: 'Answer' })).toBeVisible()
+})
+
+it('joins from the card while another participant is joining', async () => {
+  const { api, sockets } = await openChannel({}, [CALL])
+  let sendResponse = (_call) => undefined
+  const response = new Promise((resolve) => {
+    sendResponse = resolve
+  })
+  api.setResponse('get', '/calls/{id}', () => response)
+  await act(async () => sockets[0].acceptConnection())
+  await press('Join: Video call')
+  await act(async () => sockets[0].receiveFrame({ type: 'call.updated', data: CALL }))
+  await act(async () => sendResponse(CALL))
+  expect(await screen.findByRole('button', { name: 'Notes' })).toBeVisible()
 })
 
 it('shows the length of an ended call on its card', async () => {

@@ -7,9 +7,9 @@ import { invalidateCall } from './queries'
 function handleFrame({ type, data }: ServerFrame): void {
   if (type === 'call.started' || type === 'call.updated') invalidateCall(data)
   if (type !== 'call.started') return
-  const parentId = useCallStore.getState().active?.request.parent.id
-  const isOwnCall = parentId === (data.channelId ?? data.eventId)
-  if (!isOwnCall) useCallStore.setState({ incoming: data })
+  const { active, startedCalls } = useCallStore.getState()
+  const isOwnCall = active?.request.parent.id === (data.channelId ?? data.eventId)
+  if (!isOwnCall) useCallStore.setState({ startedCalls: [...startedCalls, data] })
 }
 
 /** A phone suspends the camera in the background, which others would see as a frozen picture. */

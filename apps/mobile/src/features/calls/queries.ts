@@ -6,6 +6,7 @@ import type { CallMode } from '../../services/calls/types'
 
 export type Call = Schemas['CallResponse']
 export type CallListItem = Schemas['CallListItem']
+export type CallReference = Pick<Call, 'workspaceId' | 'id'>
 
 /** Where a call takes place. */
 export type CallParent = { kind: 'channels' | 'events'; id: string }
@@ -16,12 +17,18 @@ export function getCallParent({ channelId, eventId }: Schemas['CallSummary']): C
 
 const getListKey = (workspaceId: string, { id }: CallParent) => [workspaceId, 'call', 'list', id]
 
-export function createCallQuery({ workspaceId, id }: Pick<Call, 'workspaceId' | 'id'>) {
+export function createCallQuery({ workspaceId, id }: CallReference) {
   return queryOptions({
     queryKey: [workspaceId, 'call', 'detail', id],
     queryFn: ({ signal }) => api.get('/calls/{id}', { path: { id }, signal }),
     meta: { isTransient: true },
   })
+}
+
+/** Does not use `fetchQuery`, which rejects if `invalidateCall` cancels it. */
+export async function loadCall(reference: CallReference): Promise<Call> {
+  const cachedCall = queryClient.getQueryData(createCallQuery(reference).queryKey)
+  return cachedCall ?? api.get('/calls/{id}', { path: { id: reference.id } })
 }
 
 /** The latest state of `call`. */

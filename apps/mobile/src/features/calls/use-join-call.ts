@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next'
-import { queryClient } from '../../lib/query'
 import { useServices } from '../../services/context'
 import { requestConfirmation } from '../../stores/overlays'
 import { type CallRequest, joinCall, requestCallScreen, useCallStore } from './call-store'
-import { type CallListItem, createCallQuery, getCallParent } from './queries'
+import { type CallListItem, getCallParent, loadCall } from './queries'
 
 export function buildJoinRequest(call: CallListItem): CallRequest {
   return {
     parent: getCallParent(call),
     mode: call.mode,
-    fetchCall: () => queryClient.fetchQuery({ ...createCallQuery(call), networkMode: 'always' }),
+    fetchCall: () => loadCall(call),
   }
 }
 
