@@ -54,7 +54,8 @@ async def authenticate_token(session: AsyncSession, settings: Settings, token: s
         raise InvalidTokenError from None
 
     auth_session_id = UUID(claims["sid"])
-    result = await session.execute(SELECT_AUTH_SESSION, {"auth_session_id": auth_session_id})
+    connection = await session.connection()
+    result = await connection.execute(SELECT_AUTH_SESSION, {"auth_session_id": auth_session_id})
     row = result.first()
     now = get_current_time()
     if row is None or now - row.last_used_at > AUTH_SESSION_LIFETIME:

@@ -2,10 +2,11 @@
 
 from sqlalchemy import Select, literal, select
 
-from liaise.access.principal import Principal
+from liaise.access.principal import Principal, cache_by_principal
 from liaise.partners.models import Partner, PartnerContact
 
 
+@cache_by_principal
 def select_readable_partners(principal: Principal) -> Select[Partner]:
     return select(Partner).where(
         Partner.workspace_id == principal.workspace_id, literal(principal.is_staff)

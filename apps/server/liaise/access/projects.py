@@ -6,7 +6,12 @@ from uuid import UUID
 from fastapi import Depends
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, or_, select, true
 
-from liaise.access.principal import Principal, create_principal_dependency, require_staff_role
+from liaise.access.principal import (
+    Principal,
+    cache_by_principal,
+    create_principal_dependency,
+    require_staff_role,
+)
 from liaise.core.errors import ForbiddenError
 from liaise.core.models import Visibility
 from liaise.projects.models import Project, ProjectMember, ProjectType
@@ -23,6 +28,7 @@ def select_joined_project_ids(principal: Principal) -> Select[UUID]:
     )
 
 
+@cache_by_principal
 def select_readable_projects(principal: Principal) -> Select[Project]:
     statement = select(Project).where(Project.workspace_id == principal.workspace_id)
     if principal.is_staff:

@@ -1,10 +1,11 @@
 """Fetches rows by id through a `select_readable_*` statement."""
 
 from collections.abc import Collection, Sequence
+from functools import lru_cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select
+from sqlalchemy import Select, bindparam
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.core.errors import InvalidFieldError, NotFoundError
@@ -18,18 +19,25 @@ def get_selected_model(statement: Select[EntityT]) -> type[EntityT]:
     return model
 
 
+@lru_cache(maxsize=1024)
+def select_row_by_id(readable: Select[EntityT], lock: bool) -> Select[EntityT]:
+    """Built once for each `readable` that `cache_by_principal` returns."""
+    model = get_selected_model(readable)
+    statement = readable.where(model.id == bindparam("row_id"))
+    if lock:
+        # key_share selects FOR NO KEY UPDATE, which does not block inserts that reference the row.
+        statement = statement.with_for_update(of=model, key_share=True)
+    return statement.execution_options(populate_existing=lock)
+
+
 async def get_row(
     session: AsyncSession, readable: Select[EntityT], row_id: UUID, lock: bool = False
 ) -> EntityT:
     """Fetch the row that a path names, or answer 404. Pass `lock` before changing it."""
-    model = get_selected_model(readable)
-    statement = readable.where(model.id == row_id)
-    if lock:
-        # key_share selects FOR NO KEY UPDATE, which does not block inserts that reference the row.
-        statement = statement.with_for_update(of=model, key_share=True)
-    row = await session.scalar(statement.execution_options(populate_existing=lock))
+    statement: Select[EntityT] = select_row_by_id(readable, lock)
+    row = await session.scalar(statement, {"row_id": row_id})
     if row is None:
-        raise NotFoundError(model, row_id)
+        raise NotFoundError(get_selected_model(readable), row_id)
     return row
 
 

@@ -1,10 +1,11 @@
 from sqlalchemy import Select, select
 
-from liaise.access.principal import Principal
+from liaise.access.principal import Principal, cache_by_principal
 from liaise.access.projects import match_readable_project_item
 from liaise.tasks.models import Task
 
 
+@cache_by_principal
 def select_readable_tasks(principal: Principal) -> Select[Task]:
     return select(Task).where(
         Task.workspace_id == principal.workspace_id,

@@ -16,7 +16,8 @@ from liaise.notifications.models import Notification
 from liaise.notifications.push import PushContext, PushSender
 from liaise.notifications.schemas import NotificationAlert
 
-PUSH_BATCH_SIZE = 200
+# Small enough that a batch does not noticeably delay the messages behind it.
+PUSH_BATCH_SIZE = 50
 RETENTION_PERIOD = timedelta(days=90)
 
 logger = logging.getLogger(__name__)

@@ -19,6 +19,8 @@ from liaise.partners.models import Partner, PartnerContact
 from liaise.people.schemas import MemberQuery, MemberResponse, Person
 from liaise.workspaces.models import Membership, Role, Workspace
 
+HAS_LISTED_USER_ID = Membership.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid())))
+
 
 def select_person_columns(memberships: Select[Membership]) -> Select[*tuple[Any, ...]]:
     """Narrow a statement on Membership to the fields of `Person`."""
@@ -33,8 +35,7 @@ def select_person_columns(memberships: Select[Membership]) -> Select[*tuple[Any,
 
 @cache_by_principal
 def select_people_by_ids(principal: Principal) -> Select[*tuple[Any, ...]]:
-    user_ids = bindparam("user_ids", type_=ARRAY(Uuid()))
-    readable = select_readable_people(principal).where(Membership.user_id == any_(user_ids))
+    readable = select_readable_people(principal).where(HAS_LISTED_USER_ID)
     return select_person_columns(readable)
 
 
@@ -49,6 +50,12 @@ async def load_people(
     return {row.user_id: Person.from_row(row) for row in rows}
 
 
+@cache_by_principal
+def select_share_locked_members(principal: Principal) -> Select[Membership]:
+    members = select_readable_members(principal).where(HAS_LISTED_USER_ID)
+    return members.with_for_update(of=Membership, read=True)
+
+
 async def get_referenced_members(
     session: AsyncSession, principal: Principal, user_ids: Sequence[UUID], field_name: str
 ) -> Sequence[Membership]:
@@ -56,8 +63,8 @@ async def get_referenced_members(
 
     The share lock makes a concurrent removal or role change wait for this transaction.
     """
-    statement = select_readable_members(principal).where(Membership.user_id.in_(user_ids))
-    members = (await session.scalars(statement.with_for_update(of=Membership, read=True))).all()
+    parameters = {"user_ids": list(user_ids)}
+    members = (await session.scalars(select_share_locked_members(principal), parameters)).all()
     if unknown_ids := set(user_ids) - {member.user_id for member in members}:
         reason = f"member with userId={min(unknown_ids)} was not found."
         raise InvalidFieldError(field_name, "not_found", reason)

@@ -30,6 +30,8 @@ from liaise.realtime.publisher import (
 )
 from liaise.workspaces.models import Membership, Role
 
+INSERT_MEMBER = insert(ProjectMember).on_conflict_do_nothing().returning(ProjectMember.user_id)
+
 
 def select_project_members(principal: Principal, project_id: UUID) -> Select[Membership]:
     member_ids = select(ProjectMember.user_id).where(ProjectMember.project_id == project_id)
@@ -50,11 +52,10 @@ async def publish_project_change(session: AsyncSession, project: Project) -> Non
 
 async def insert_project_member(session: AsyncSession, project: Project, user_id: UUID) -> None:
     """Add `user_id` unless they are a member. The caller has checked that they may join."""
-    inserted_id = await session.scalar(
-        insert(ProjectMember)
-        .values(project_id=project.id, user_id=user_id)
-        .on_conflict_do_nothing()
-        .returning(ProjectMember.user_id)
+    await session.flush()
+    connection = await session.connection()
+    inserted_id = await connection.scalar(
+        INSERT_MEMBER, {"project_id": project.id, "user_id": user_id}
     )
     if inserted_id:
         await record_guest(session, project, user_id)

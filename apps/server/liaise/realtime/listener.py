@@ -28,14 +28,17 @@ async def deliver_events(
     call_registry: CallRegistry,
 ) -> None:
     """Deliver one event at a time, which keeps frames in commit order."""
-    while True:
-        payload = await payloads.get()
-        if payloads.qsize() > MAX_PENDING_EVENTS:
-            raise OverflowError(f"More than {MAX_PENDING_EVENTS} events are waiting for delivery.")
-        if registry.connections_by_user_id:
-            async with session_factory() as session:
+    async with session_factory() as session:
+        while True:
+            payload = await payloads.get()
+            if payloads.qsize() > MAX_PENDING_EVENTS:
+                raise OverflowError(f"More than {MAX_PENDING_EVENTS} events await delivery.")
+            if registry.connections_by_user_id:
                 event = RealtimeEvent.model_validate_json(payload)
                 await deliver_event(session, registry, call_registry, event)
+            # Releases the connection, if this event needed one, and forgets its rows.
+            if session.in_transaction():
+                await session.reset()
 
 
 async def monitor_connection(connection: asyncpg.Connection) -> None:

@@ -62,7 +62,8 @@ it('signs up on an invite-only server with the token and address of a pasted lin
   await fill('Your name', 'Mara Keller')
   await fill('Password', 'correct horse')
   await press('Create account')
-  expect(await screen.findByRole('button', { name: 'Accept' })).toBeVisible()
+  // The navigator is replaced once the workspaces load, so the button is found anew for the check.
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Accept' })).toBeVisible())
   expect(api.listRequests('post', '/auth/signup')).toMatchObject([
     { body: { email: 'mara@acme.example', inviteToken: 'secret', deviceName: 'Test phone' } },
   ])

@@ -6,7 +6,7 @@ import { getBackoffDelay } from '../backoff'
 import type { OutboxEntry, OutboxItem, OutboxOperation, OutboxStorage } from './types'
 
 // While a backlog drains, deliveries reach the screens in batches, at most this far apart.
-const BATCH_INTERVAL_MS = 500
+const BATCH_INTERVAL_MS = 1500
 
 /** One account's persisted queue of writes, sent one at a time and in order. */
 export class Outbox {
