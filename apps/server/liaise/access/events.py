@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, exists, or_, select
 
-from liaise.access.principal import Principal
+from liaise.access.principal import Principal, cache_by_principal
 from liaise.access.projects import (
     match_project_item_reader,
     match_readable_project_item,
@@ -13,6 +13,7 @@ from liaise.events.models import Event, EventInvitee
 from liaise.workspaces.models import Membership, MembershipStatus
 
 
+@cache_by_principal
 def select_readable_events(principal: Principal) -> Select[Event]:
     """An event outside a project is readable by its invitees, who include its creator."""
     invited_event_ids = (

@@ -6,13 +6,13 @@ from urllib.parse import urlsplit
 from uuid import UUID
 
 from pydantic_core import PydanticCustomError
-from sqlalchemy import DateTime, Row, Select, func, literal, or_, select, text
+from sqlalchemy import DateTime, Label, Row, Select, func, literal, or_, select, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from liaise.access.events import can_change_event, select_readable_events
 from liaise.access.people import select_readable_members
-from liaise.access.principal import Principal
+from liaise.access.principal import Principal, cache_by_principal
 from liaise.access.projects import select_readable_projects
 from liaise.access.rows import get_row
 from liaise.accounts.models import User
@@ -39,13 +39,14 @@ START_ORDER = (Event.starts_at, Event.id)
 COPIED_FIELDS = EventListItem.model_fields.keys() & Event.__table__.c.keys()
 
 
-def add_detail_columns(principal: Principal, events: Select[Event]) -> Select[*tuple[Any, ...]]:
+@cache_by_principal
+def list_detail_columns(principal: Principal) -> tuple[Label[Any], ...]:
     """Subqueries, unlike joins, run only for the rows of the page."""
     project = select(Project).where(Project.id == Event.project_id)
     rsvp = select(EventFollower.rsvp).where(
         EventFollower.event_id == Event.id, EventFollower.user_id == principal.user_id
     )
-    return events.add_columns(
+    return (
         project.with_only_columns(Project.name).label("project_name"),
         project.with_only_columns(Project.archived).label("is_archived"),
         rsvp.label("rsvp"),
@@ -81,7 +82,8 @@ def select_invitee_ids(event_id: UUID) -> Select[UUID]:
 
 async def get_event(session: AsyncSession, principal: Principal, event_id: UUID) -> EventResponse:
     statement = (
-        add_detail_columns(principal, select_readable_events(principal))
+        select_readable_events(principal)
+        .add_columns(*list_detail_columns(principal))
         .add_columns(func.array(select_invitee_ids(event_id).scalar_subquery()).label("user_ids"))
         .where(Event.id == event_id)
     )
@@ -110,7 +112,7 @@ async def fetch_event_page(
     query: PageQuery,
     descending: bool = False,
 ) -> Page[EventListItem]:
-    statement = add_detail_columns(principal, events)
+    statement = events.add_columns(*list_detail_columns(principal))
     rows, next_cursor = await fetch_page(session, statement, START_ORDER, query, descending)
     items = [EventListItem(**get_list_fields(principal, row)) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
