@@ -125,8 +125,8 @@ async def test_description_over_the_notify_limit_is_relayed_with_its_mids(pair):
 
 async def test_signal_does_not_reach_another_call(app, pair, guest, project):
     first, _ = pair
-    async with join_call(app, guest, await start_call(guest, project["channelId"])) as outsider:
-        await send_and_wait(outsider, "call.candidate", peerId=first.participant_id, candidate="c")
+    async with join_call(app, guest, await start_call(guest, project["channelId"])) as other:
+        await send_and_wait(other, "call.candidate", peerId=first.participant_id, candidate="c")
     assert await first.drain_frames("call.candidate") == []
 
 
